@@ -1,0 +1,21 @@
+/** Every stated limit, shared by the forms, the board and the wire. */
+export const LIMITS = {
+  width: { min: 1, max: 40 },
+  textSize: { min: 12, max: 96 },
+  fadeSeconds: { min: 1, max: 10 },
+  audienceZoom: { min: 1, max: 4 },
+  imageScale: { min: 0.1, max: 8 },
+  minSpotlightWidth: 0.05,
+  textCharacters: 200,
+  nameCharacters: 80,
+  historySteps: 100,
+  queuedEvents: 500,
+  marksPerDisplay: 5000,
+  pointsPerStroke: 10_000,
+  images: 20,
+  imageEdgePx: 1920,
+  imageBytes: 8 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  messageBytes: 12 * 1024 * 1024,
+  unapprovedMessageBytes: 4096,
+} as const;
