@@ -1,0 +1,22 @@
+/** Packages that ship JSX, Flow or ES modules only. */
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@noble',
+  '@scure',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
+  moduleNameMapper: { '^@/assets/(.*)$': '<rootDir>/assets/$1', '^@/(.*)$': '<rootDir>/src/$1' },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,45 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { DialogHost } from '@/components/ui/dialog';
+import { ToastHost } from '@/components/ui/toast';
+import { useStartUp } from '@/hooks/use-start-up';
+import { usePalette, useScheme } from '@/theme/use-theme';
+
+/** A link or a reload that opens another screen still has Home beneath it. */
+export const unstable_settings = { anchor: 'index' };
+
+/** A stroke that starts at the edge of the board must not swipe the screen away. */
+const board = { headerShown: false, gestureEnabled: false, autoHideHomeIndicator: true };
+
+export default function RootLayout(): ReactElement | null {
+  const ready = useStartUp();
+  const palette = usePalette();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  if (!ready) return null;
+
+  const { page, text, accent, hairline } = palette;
+  const colors = { ...base.colors, background: page, card: page, text, primary: accent, border: hairline };
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={{ ...base, colors }}>
+        <StatusBar style="auto" />
+        <Stack
+          screenOptions={{
+            headerBackButtonDisplayMode: 'minimal',
+            headerShadowVisible: false,
+            headerTitleAlign: 'center',
+          }}
+        >
+          <Stack.Screen name="index" options={{ title: 'Overmark', headerShown: false }} />
+          <Stack.Screen name="canvas" options={board} />
+          <Stack.Screen name="practice" options={board} />
+        </Stack>
+        <ToastHost />
+        <DialogHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

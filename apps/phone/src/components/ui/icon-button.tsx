@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { corners, TAP_TARGET } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-theme';
+
+import { Icon, type IconName } from './icon';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  /** An Ionicons name, or a drawing of your own in the colour given. */
+  icon: IconName | ((color: string) => ReactNode);
+  /** Give it, true or false, for a button that stays on. */
+  selected?: boolean;
+  /** A grey disc at rest, for a button that stands alone and not on glass. */
+  filled?: boolean;
+  size?: number;
+}
+
+export function IconButton(props: IconButtonProps): ReactElement {
+  const { label, icon, selected, filled, size = TAP_TARGET, style, ...rest } = props;
+  const palette = usePalette();
+  const ink = selected ? palette.onAccent : palette.text;
+  const atRest = filled ? palette.fill : 'transparent';
+  return (
+    <Touchable
+      aria-label={label}
+      // Phones read `selected`; browsers allow only `pressed` on a button.
+      accessibilityState={{ selected }}
+      aria-pressed={selected}
+      haptic={selected === undefined ? 'tap' : 'select'}
+      pressedScale={0.9}
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: selected ? palette.accent : atRest },
+        style,
+      ]}
+      {...rest}
+    >
+      {typeof icon === 'function' ? icon(ink) : <Icon name={icon} size={size / 2} color={ink} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', ...corners.pill },
+});

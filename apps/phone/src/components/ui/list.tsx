@@ -1,0 +1,121 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+
+import { playHaptic } from '@/api/haptics';
+import type { BadgeColor } from '@/theme/palette';
+import { corners, space } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-theme';
+
+import { Icon, IconBadge, type IconName } from './icon';
+import { Text } from './text';
+
+interface GroupProps {
+  title?: string;
+  footer?: string;
+  children: ReactNode;
+}
+
+/** A card of rows with a hairline between each two. */
+export function Group({ title, footer, children }: GroupProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={styles.group}>
+      {title && (
+        <Text variant="detail" color="secondary" role="heading" style={styles.groupTitle}>
+          {title}
+        </Text>
+      )}
+      <View style={[styles.card, { backgroundColor: palette.card }]}>
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((row, index) => (
+            <Fragment key={row.key}>
+              {index > 0 && <View style={[styles.hairline, { backgroundColor: palette.hairline }]} />}
+              {row}
+            </Fragment>
+          ))}
+      </View>
+      {footer && (
+        <Text variant="note" color="secondary" style={styles.groupFooter}>
+          {footer}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A row's padding around content of your own. */
+export function Cell({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.cell}>{children}</View>;
+}
+
+export interface RowProps extends Omit<PressableProps, 'style' | 'children'> {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  iconColor?: BadgeColor;
+  /** Takes the icon's place. */
+  leading?: ReactNode;
+  /** Takes the place of the chevron that a row with `onPress` has; null for nothing. */
+  trailing?: ReactNode;
+}
+
+export function Row(props: RowProps): ReactElement {
+  const { title, detail, icon, iconColor = 'grey', leading, trailing, onPress, disabled, ...rest } = props;
+  const palette = usePalette();
+  const chevron = onPress && <Icon name="chevron-forward" size={18} color={palette.faint} />;
+  const content = (
+    <>
+      {leading ?? (icon && <IconBadge name={icon} color={iconColor} />)}
+      <View style={styles.words}>
+        <Text numberOfLines={3}>{title}</Text>
+        {detail && (
+          <Text variant="note" color="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={title}
+      accessibilityHint={detail}
+      disabled={disabled}
+      onPress={(event) => {
+        playHaptic('select');
+        onPress(event);
+      }}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && { backgroundColor: palette.fill },
+        disabled && styles.disabled,
+      ]}
+      {...rest}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.sm },
+  groupTitle: { paddingHorizontal: space.lg, fontWeight: '600' },
+  groupFooter: { paddingHorizontal: space.lg },
+  card: { overflow: 'hidden', ...corners.card },
+  hairline: { height: StyleSheet.hairlineWidth, marginLeft: space.lg },
+  cell: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, gap: 1 },
+  disabled: { opacity: 0.45 },
+});

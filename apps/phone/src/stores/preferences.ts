@@ -1,0 +1,38 @@
+import { LIMITS } from '@overmark/core/protocol/limits';
+import Constants from 'expo-constants';
+import * as z from 'zod/mini';
+
+import { INK_COLORS } from '@/constants/ink';
+
+import { savedStore } from './saved-store';
+
+const within = ({ min, max }: { min: number; max: number }): z.ZodMiniNumber =>
+  z.number().check(z.gte(min), z.lte(max));
+
+const preferencesSchema = z.object({
+  deviceName: z.string().check(z.minLength(1)),
+  defaultColor: z.string().check(z.regex(/^#[0-9A-F]{6}$/i)),
+  defaultWidth: within(LIMITS.width),
+  fadeDefault: z.boolean(),
+  fadeSeconds: within(LIMITS.fadeSeconds),
+  keepHandwritingTogether: z.boolean(),
+  palmRejection: z.boolean(),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const preferencesStore = savedStore<Preferences>('overmark.preferences', preferencesSchema, {
+  deviceName: Constants.deviceName || 'Phone',
+  defaultColor: INK_COLORS[0].hex,
+  defaultWidth: 6,
+  fadeDefault: false,
+  fadeSeconds: 3,
+  keepHandwritingTogether: false,
+  palmRejection: true,
+});
+
+/** Loaded before the first screen shows. */
+export const usePreferences = preferencesStore.useValue;
+
+export function setPreferences(changes: Partial<Preferences>): void {
+  void preferencesStore.change(changes);
+}
