@@ -25,8 +25,8 @@ export interface Link {
   listen(listener: LinkListener): void;
   send(packet: Uint8Array): void;
   sendPiece(packet: Uint8Array): void;
-  /** Delivers what was already sent where it can, then closes. */
-  close(): void;
+  /** Delivers what was already sent where it can, then closes. A WebSocket passes `reason` on in clear. */
+  close(reason?: string): void;
 }
 
 /**
