@@ -1,0 +1,2 @@
+export { capture } from './capture';
+export { focusedWindow } from './focused-window';
