@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { SessionKeeper } from '@/components/connecting/session-keeper';
 import { DialogHost } from '@/components/ui/dialog';
 import { ToastHost } from '@/components/ui/toast';
 import { useStartUp } from '@/hooks/use-start-up';
@@ -34,9 +35,12 @@ export default function RootLayout(): ReactElement | null {
           }}
         >
           <Stack.Screen name="index" options={{ title: 'Overmark', headerShown: false }} />
-          <Stack.Screen name="canvas" options={board} />
+          <Stack.Screen name="scan" options={{ title: 'Scan QR', headerShown: false }} />
+          <Stack.Screen name="connecting" options={{ title: 'Connecting', headerShown: false }} />
+          <Stack.Screen name="canvas" options={{ ...board, animation: 'fade' }} />
           <Stack.Screen name="practice" options={board} />
         </Stack>
+        <SessionKeeper />
         <ToastHost />
         <DialogHost />
       </ThemeProvider>

@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { loadComputers } from '@/stores/computers';
 import { preferencesStore } from '@/stores/preferences';
 
 void SplashScreen.preventAutoHideAsync();
@@ -9,7 +10,7 @@ void SplashScreen.preventAutoHideAsync();
 export function useStartUp(): boolean {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    void preferencesStore.load().then(() => {
+    void Promise.all([preferencesStore.load(), loadComputers()]).then(() => {
       setReady(true);
       SplashScreen.hide();
     });

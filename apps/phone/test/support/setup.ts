@@ -12,3 +12,7 @@ jest.mock('@expo/ui', () => ({
   RNHostView: ({ children }) => children,
   Slider: () => null,
 }));
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);

@@ -3,20 +3,23 @@ import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 
 import { playHaptic } from '@/api/haptics';
 import type { BadgeColor } from '@/theme/palette';
-import { corners, space } from '@/theme/tokens';
+import { corners, space, TAP_TARGET } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-theme';
 
 import { Icon, IconBadge, type IconName } from './icon';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface GroupProps {
   title?: string;
+  /** A small button at the far end of the title. */
+  action?: { label: string; onPress: () => void };
   footer?: string;
   children: ReactNode;
 }
 
 /** A card of rows with a hairline between each two. */
-export function Group({ title, footer, children }: GroupProps): ReactElement {
+export function Group({ title, action, footer, children }: GroupProps): ReactElement {
   const palette = usePalette();
   return (
     <View style={styles.group}>
@@ -24,6 +27,13 @@ export function Group({ title, footer, children }: GroupProps): ReactElement {
         <Text variant="detail" color="secondary" role="heading" style={styles.groupTitle}>
           {title}
         </Text>
+      )}
+      {action && (
+        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.groupAction}>
+          <Text variant="detail" color="accent" style={styles.groupTitle}>
+            {action.label}
+          </Text>
+        </Touchable>
       )}
       <View style={[styles.card, { backgroundColor: palette.card }]}>
         {Children.toArray(children)
@@ -104,6 +114,14 @@ export function Row(props: RowProps): ReactElement {
 const styles = StyleSheet.create({
   group: { gap: space.sm },
   groupTitle: { paddingHorizontal: space.lg, fontWeight: '600' },
+  groupAction: {
+    position: 'absolute',
+    top: -14,
+    right: 0,
+    zIndex: 1,
+    minHeight: TAP_TARGET,
+    justifyContent: 'center',
+  },
   groupFooter: { paddingHorizontal: space.lg },
   card: { overflow: 'hidden', ...corners.card },
   hairline: { height: StyleSheet.hairlineWidth, marginLeft: space.lg },

@@ -1,0 +1,2 @@
+// Browsers have `crypto.getRandomValues`, on plain http too.
+export {};

@@ -1,0 +1,67 @@
+import type { PhoneSession } from '@overmark/core/session/phone/phone-session';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { playHaptic } from '@/api/haptics';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { SplitPage } from '@/components/ui/split-page';
+import { leave } from '@/stores/session';
+import { space } from '@/theme/tokens';
+
+import { PairingCode } from './pairing-code';
+import { PHASE_WORDING } from './phase-wording';
+import { ReachTips } from './reach-tips';
+
+interface ConnectionProgressProps {
+  session: PhoneSession;
+  pickedName: string | null;
+}
+
+export function ConnectionProgress({ session, pickedName }: ConnectionProgressProps): ReactElement {
+  const { phase, code, mustConfirm, computer } = useStore(session.state);
+  const { retry, ...notice } = PHASE_WORDING[phase](computer?.name ?? pickedName ?? 'your computer');
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    if (phase !== 'connected' || !focused) return;
+    playHaptic('success');
+    router.replace('/canvas');
+  }, [phase, focused]);
+
+  useEffect(() => {
+    if (retry) playHaptic('warning');
+  }, [retry]);
+
+  const help = mustConfirm
+    ? 'Check that your computer shows the same digits. Confirm here, and allow this device there.'
+    : notice.help;
+  return (
+    <SplitPage
+      centred
+      first={<Notice {...notice} help={help} />}
+      second={
+        <>
+          {code && <PairingCode code={code} />}
+          {phase === 'unreachable' && <ReachTips />}
+          <View style={styles.buttons}>
+            {mustConfirm && <Button label="The digits match" onPress={() => session.confirmCode()} />}
+            {phase === 'wrongKey' && <Button label="Scan QR" onPress={() => router.replace('/scan')} />}
+            {retry && (
+              <Button
+                label={retry}
+                kind={phase === 'wrongKey' ? 'secondary' : 'primary'}
+                onPress={() => session.connect()}
+              />
+            )}
+            <Button label="Cancel" kind="secondary" onPress={leave} />
+          </View>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { gap: space.sm } });
