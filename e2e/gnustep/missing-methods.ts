@@ -46,6 +46,7 @@ function runningApp(className: string, name: string): bigint {
 
 export function addMissingMethods() {
   define(getClass('NSApplication'), 'setActivationPolicy:', 'C@:q', () => true);
+  define(getClass('NSApplication'), 'finishLaunching', 'v@:', () => undefined);
   define(getClass('NSScreen'), 'localizedName', '@@:', () => autoreleased('Écran'));
   define(getClass('NSWindow'), 'setAnimationBehavior:', 'v@:q', () => undefined);
   define(classOf(newClass('CATransaction')), 'flush', 'v@:', () => undefined);

@@ -1,8 +1,17 @@
-import { fromNSArray, fromNSString, localizedName, release, retain, toNSString } from './foundation';
+import {
+  dictionaryOf,
+  fromNSArray,
+  fromNSString,
+  localizedName,
+  release,
+  retain,
+  toNSString,
+} from './foundation';
 import { foundation } from './frameworks';
 import { classNamed, constant, type Id, method, withPool } from './objc';
 
 const NSApplicationActivationPolicyAccessory = 1;
+const NSApplicationActivationPolicyProhibited = 2;
 const NSEventMaskAny = 0xffff_ffff_ffff_ffffn;
 const NSActivityUserInitiatedAllowingIdleSystemSleep = 0xef_ffffn;
 const NSActivityIdleSystemSleepDisabled = 1n << 20n;
@@ -10,6 +19,9 @@ const NSActivityIdleDisplaySleepDisabled = 1n << 40n;
 
 const sharedApplication = method<Id>('id', 'sharedApplication');
 const setActivationPolicy = method<boolean, [number]>('bool', 'setActivationPolicy:', 'int64');
+const finishLaunching = method('void', 'finishLaunching');
+const standardUserDefaults = method<Id>('id', 'standardUserDefaults');
+const registerDefaults = method<void, [Id]>('void', 'registerDefaults:', 'id');
 const nextEvent = method<Id | null, [mask: bigint, until: Id, mode: Id, dequeue: boolean]>(
   'id',
   'nextEventMatchingMask:untilDate:inMode:dequeue:',
@@ -31,12 +43,17 @@ const runningApplications = method<Id | null, [Id]>('id', 'runningApplicationsWi
 const application = (): Id => sharedApplication(classNamed('NSApplication'));
 export const workspace = (): Id => sharedWorkspace(classNamed('NSWorkspace'));
 
-/**
- * An accessory app has no Dock icon, and may show windows over full-screen apps. finishLaunching is left
- * out: it would take the keyboard, and try to open our arguments as documents.
- */
-export function becomeAccessory(): void {
-  withPool(() => setActivationPolicy(application(), NSApplicationActivationPolicyAccessory));
+/** An accessory app has no Dock icon, and may show windows over full-screen apps. */
+export function launchAsAccessory(): void {
+  withPool(() => {
+    // Launching would otherwise try to open our arguments as documents, and take the keyboard.
+    const setting = dictionaryOf(toNSString('NSTreatUnknownArgumentsAsOpen'), toNSString('NO'));
+    registerDefaults(standardUserDefaults(classNamed('NSUserDefaults')), setting);
+    setActivationPolicy(application(), NSApplicationActivationPolicyProhibited);
+    finishLaunching(application());
+    pumpEvents();
+    setActivationPolicy(application(), NSApplicationActivationPolicyAccessory);
+  });
 }
 
 /** Node runs no Cocoa run loop, and without one the screen list and the front app go stale. */

@@ -3,6 +3,7 @@ import { classNamed, type Id, method } from './objc';
 const alloc = method<Id>('id', 'alloc');
 const stringWithUTF8String = method<Id, [string]>('id', 'stringWithUTF8String:', 'str');
 const UTF8String = method<string | null>('str', 'UTF8String');
+const dictionaryWithObject = method<Id, [Id, Id]>('id', 'dictionaryWithObject:forKey:', 'id', 'id');
 const count = method<number>('uint64', 'count');
 const objectAtIndex = method<Id, [number]>('id', 'objectAtIndex:', 'uint64');
 
@@ -16,6 +17,9 @@ export const allocate = (className: string): Id => alloc(classNamed(className));
 export const toNSString = (text: string): Id => stringWithUTF8String(classNamed('NSString'), text);
 
 export const fromNSString = (text: Id | null): string => (text && UTF8String(text)) || '';
+
+export const dictionaryOf = (key: Id, value: Id): Id =>
+  dictionaryWithObject(classNamed('NSDictionary'), value, key);
 
 export function fromNSArray(array: Id | null): Id[] {
   return array ? Array.from({ length: count(array) }, (_, index) => objectAtIndex(array, index)) : [];

@@ -5,7 +5,7 @@ import { UserError } from '../../user-error';
 import type { Bitmap, Desktop, FrontWindow } from '../desktop';
 import { PolledState, watchByPolling } from '../polling';
 import { SystemThread } from '../system-thread';
-import { becomeAccessory, frontApp, preventAppNap, preventSleep, pumpEvents } from './application';
+import { launchAsAccessory, frontApp, preventAppNap, preventSleep, pumpEvents } from './application';
 import { captureUnavailable } from './capture';
 import type * as jobs from './jobs';
 import { pressPageKey } from './keys';
@@ -17,7 +17,7 @@ import { listScreens } from './screens';
 const PUMP_INTERVAL_MS = 100;
 
 export async function openMacDesktop(): Promise<Desktop> {
-  becomeAccessory();
+  launchAsAccessory();
   if (listScreens().length === 0) {
     throw new UserError('Overmark found no screen: start it in a terminal on the Mac itself, not over SSH.');
   }

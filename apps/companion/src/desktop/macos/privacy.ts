@@ -1,6 +1,6 @@
 import { bind } from '../foreign';
 import { workspace } from './application';
-import { toNSString } from './foundation';
+import { dictionaryOf, toNSString } from './foundation';
 import { applicationServices, coreGraphics } from './frameworks';
 import { classNamed, constant, type Id, method, withPool } from './objc';
 
@@ -10,7 +10,6 @@ const SETTINGS = 'x-apple.systempreferences:com.apple.preference.security';
 const PANES = { screenRecording: 'Privacy_ScreenCapture', accessibility: 'Privacy_Accessibility' };
 
 const numberWithBool = method<Id, [boolean]>('id', 'numberWithBool:', 'bool');
-const dictionaryWithObject = method<Id, [Id, Id]>('id', 'dictionaryWithObject:forKey:', 'id', 'id');
 const URLWithString = method<Id, [Id]>('id', 'URLWithString:', 'id');
 const openURL = method<boolean, [Id]>('bool', 'openURL:', 'id');
 
@@ -39,7 +38,7 @@ export function request(permission: Permission): void {
     if (permission === 'screenRecording') return CGRequestScreenCaptureAccess();
     const yes = numberWithBool(classNamed('NSNumber'), true);
     const prompt = constant(applicationServices, 'kAXTrustedCheckOptionPrompt');
-    return AXIsProcessTrustedWithOptions(dictionaryWithObject(classNamed('NSDictionary'), yes, prompt));
+    return AXIsProcessTrustedWithOptions(dictionaryOf(prompt, yes));
   });
 }
 

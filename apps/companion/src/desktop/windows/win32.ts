@@ -1,4 +1,5 @@
 import koffi, { type TypeObject } from 'koffi';
+import { UserError } from '../../user-error';
 import { bind } from '../foreign';
 
 /** Any Win32 handle or pointer. BOOL is a four-byte integer, so it is a number here. */
@@ -10,6 +11,8 @@ export interface Rect {
   readonly right: number;
   readonly bottom: number;
 }
+
+if (process.arch === 'ia32') throw new UserError('Overmark needs the 64-bit edition of Node.js.');
 
 export const user32 = koffi.load('user32.dll');
 export const gdi32 = koffi.load('gdi32.dll');
