@@ -1,7 +1,7 @@
 // Windows Node under Wine. The slow parts are made once and kept in .cache/wine.
 import { execFile, spawn, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, mkdtemp, rename, rm, symlink, writeFile } from 'node:fs/promises';
+import { appendFile, copyFile, mkdir, mkdtemp, rename, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
@@ -67,7 +67,7 @@ async function makePrefix(folder: string) {
 }
 
 /** A Windows of its own on one virtual desktop: a fresh registry over the cached system files. */
-export async function startWine(desktop: VirtualDesktop) {
+export async function startWine(desktop: VirtualDesktop, { dpi = 96 } = {}) {
   const [node, template] = await Promise.all([
     cached(`node-${NODE_MAJOR}`, fetchNode),
     cached('prefix', makePrefix),
@@ -79,6 +79,10 @@ export async function startWine(desktop: VirtualDesktop) {
   for (const file of ['system.reg', 'user.reg', 'userdef.reg', '.update-timestamp']) {
     await copyFile(join(template, file), join(prefix, file));
   }
+  const scaling = `"LogPixels"=dword:${dpi.toString(16).padStart(8, '0')}`;
+  await appendFile(join(prefix, 'user.reg'), `\n[Control Panel\\\\Desktop]\n${scaling}\n`);
+  // Until something asks, the dummy driver reports only its first output as connected.
+  await desktop.run('xrandr', '--query');
   await mkdir(join(prefix, 'dosdevices'));
   await symlink('../drive_c', join(prefix, 'dosdevices/c:'));
   await symlink('/', join(prefix, 'dosdevices/z:'));
