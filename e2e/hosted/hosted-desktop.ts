@@ -74,7 +74,8 @@ export async function hostDesktop(
       return () => void events.off('change', listener);
     },
     show: (...args) => void call('show', ...args),
-    capture: (...args) => call('capture', ...args),
+    capture: (displayId, rect) => call('capture', displayId, rect),
+    captureWithOverlay: (displayId) => call('captureWithOverlay', displayId),
     captureBeneath: (displayId) => call('captureBeneath', displayId),
     watch(displayId, listener) {
       const key = ++lastId;
