@@ -1,0 +1,128 @@
+import type { Image } from '@napi-rs/canvas';
+import type { Item, Stroke } from '@overmark/core/board/items';
+import { chunkCount, finalChunkCount, growthBounds } from '@overmark/core/geometry/ink-paths';
+import type { DisplaySize, PixelRect } from '@overmark/core/geometry/spaces';
+import { chunkPiece, imagePiece, textPiece } from './pieces';
+import type { Surface } from './pixel-runs';
+import type { Grid } from './region';
+import { Tile, type Piece } from './tile';
+
+/** How items look at this moment, beyond what they say of themselves. */
+export interface Looks {
+  opacityOf(item: Item): number;
+  /** Null until an image's picture has been decoded. */
+  pictureOf(id: string): Image | null;
+}
+
+const partsOf = (pieces: readonly Piece[]): PixelRect[] => pieces.flatMap((piece) => piece.parts);
+
+/** Items on a transparent picture of one size. Each change returns the rectangles that it touched. */
+export class Sheet {
+  private readonly tiles = new Map<number, Tile>();
+  private readonly piecesById = new Map<string, Piece[]>();
+
+  constructor(
+    private readonly size: DisplaySize,
+    private readonly grid: Grid,
+    private readonly looks: Looks,
+  ) {}
+
+  has(id: string): boolean {
+    return this.piecesById.has(id);
+  }
+
+  partsOf(id: string): PixelRect[] {
+    return partsOf(this.piecesById.get(id) ?? []);
+  }
+
+  /** `open` says that the item is the stroke under the pen. */
+  put(item: Item, open = false): PixelRect[] {
+    const before = this.remove(item.id);
+    const pieces = this.piecesOf(item, open);
+    this.piecesById.set(item.id, pieces);
+    for (const piece of pieces) this.attach(piece);
+    return [...before, ...partsOf(pieces)];
+  }
+
+  remove(id: string): PixelRect[] {
+    const pieces = this.piecesById.get(id) ?? [];
+    this.piecesById.delete(id);
+    for (const piece of pieces.toReversed()) this.detach(piece);
+    return partsOf(pieces);
+  }
+
+  extend(stroke: Stroke, previousLength: number): PixelRect[] {
+    const { gone, made } = this.replaceTail(stroke, true);
+    // Where a chunk has become final it is painted whole once more, so that nothing depends on how it grew.
+    const onlyTipMoved = stroke.tool === 'pen' && made.length === 1 && previousLength > 1;
+    return onlyTipMoved ? [growthBounds(stroke, previousLength, this.size)] : partsOf([...gone, ...made]);
+  }
+
+  end(stroke: Stroke): PixelRect[] {
+    const { gone, made } = this.replaceTail(stroke, false);
+    return partsOf([...gone, ...made]);
+  }
+
+  /** Does the slow part of painting a rectangle. False if `untilMs` passed before it was done. */
+  prepare(rect: PixelRect, untilMs: number): boolean {
+    let ready = true;
+    this.grid.split(rect, (index) => {
+      ready &&= this.tiles.get(index)?.flatten(untilMs) ?? true;
+    });
+    return ready;
+  }
+
+  paint(target: Surface): void {
+    if (this.tiles.size === 0) return;
+    this.grid.split(target, (index) => this.tiles.get(index)?.paint(target, this.looks.opacityOf));
+  }
+
+  private piecesOf(item: Item, open: boolean): Piece[] {
+    if (item.tool === 'text') return [textPiece(item, this.size, this.grid)];
+    if (item.tool !== 'image') return this.chunksFrom(0, item, open);
+    const picture = this.looks.pictureOf(item.id);
+    return picture ? [imagePiece(item, picture, this.size, this.grid)] : [];
+  }
+
+  /** The chunk that the pen can still change is a group of its own, so that the rest stay flattened. */
+  private chunksFrom(first: number, stroke: Stroke, open: boolean): Piece[] {
+    const final = open ? finalChunkCount(stroke) : Infinity;
+    return Array.from({ length: chunkCount(stroke) - first }, (_, offset) => {
+      const piece = chunkPiece(stroke, first + offset, this.size, this.grid);
+      return first + offset < final ? piece : { ...piece, group: {} };
+    });
+  }
+
+  private replaceTail(stroke: Stroke, open: boolean): { gone: Piece[]; made: Piece[] } {
+    const pieces = this.piecesById.get(stroke.id);
+    if (!pieces) return { gone: [], made: [] };
+    const gone = pieces.splice(-1);
+    const made = this.chunksFrom(pieces.length, stroke, open);
+    pieces.push(...made);
+    for (const piece of gone) this.detach(piece);
+    for (const piece of made) this.attach(piece);
+    return { gone, made };
+  }
+
+  private attach(piece: Piece): void {
+    const { tilePx } = this.grid;
+    for (const part of piece.parts) {
+      const index = this.grid.indexAt(part);
+      let tile = this.tiles.get(index);
+      if (!tile) {
+        tile = new Tile(part.x - (part.x % tilePx), part.y - (part.y % tilePx), tilePx);
+        this.tiles.set(index, tile);
+      }
+      tile.add(piece);
+    }
+  }
+
+  private detach(piece: Piece): void {
+    for (const part of piece.parts) {
+      const index = this.grid.indexAt(part);
+      const tile = this.tiles.get(index)!;
+      tile.remove(piece);
+      if (tile.isEmpty) this.tiles.delete(index);
+    }
+  }
+}
