@@ -16,7 +16,13 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
-  moduleNameMapper: { '^@/assets/(.*)$': '<rootDir>/assets/$1', '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    // Metro takes this from its source too. The built copy's gestures are no longer worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^@/assets/(.*)$': '<rootDir>/assets/$1',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
 });
 
 module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
