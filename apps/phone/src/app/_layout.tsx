@@ -1,12 +1,15 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SessionKeeper } from '@/components/connecting/session-keeper';
+import { BackButton } from '@/components/ui/back-button';
 import { DialogHost } from '@/components/ui/dialog';
 import { ToastHost } from '@/components/ui/toast';
 import { useStartUp } from '@/hooks/use-start-up';
+import { typeScale } from '@/theme/tokens';
 import { usePalette, useScheme } from '@/theme/use-theme';
 
 /** A link or a reload that opens another screen still has Home beneath it. */
@@ -14,6 +17,9 @@ export const unstable_settings = { anchor: 'index' };
 
 /** A stroke that starts at the edge of the board must not swipe the screen away. */
 const board = { headerShown: false, gestureEnabled: false, autoHideHomeIndicator: true };
+
+/** Phones have the system's own header. The web's has a back button too small for a thumb. */
+const webHeader = { headerLeft: () => <BackButton />, headerTitleStyle: typeScale.heading };
 
 export default function RootLayout(): ReactElement | null {
   const ready = useStartUp();
@@ -32,6 +38,7 @@ export default function RootLayout(): ReactElement | null {
             headerBackButtonDisplayMode: 'minimal',
             headerShadowVisible: false,
             headerTitleAlign: 'center',
+            ...(Platform.OS === 'web' && webHeader),
           }}
         >
           <Stack.Screen name="index" options={{ title: 'Overmark', headerShown: false }} />

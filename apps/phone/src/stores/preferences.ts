@@ -1,7 +1,7 @@
 import { LIMITS } from '@overmark/core/protocol/limits';
-import Constants from 'expo-constants';
 import * as z from 'zod/mini';
 
+import { defaultDeviceName } from '@/api/device-name';
 import { INK_COLORS } from '@/constants/ink';
 
 import { savedStore } from './saved-store';
@@ -21,7 +21,7 @@ const preferencesSchema = z.object({
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const preferencesStore = savedStore<Preferences>('overmark.preferences', preferencesSchema, {
-  deviceName: Constants.deviceName || 'Phone',
+  deviceName: defaultDeviceName,
   defaultColor: INK_COLORS[0].hex,
   defaultWidth: 6,
   fadeDefault: false,

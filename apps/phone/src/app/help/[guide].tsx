@@ -2,7 +2,6 @@ import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
 import { IconBadge } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { Steps } from '@/components/ui/steps';
@@ -22,12 +21,7 @@ export default function GuideScreen(): ReactElement {
           {guide.title}
         </Text>
       </View>
-      <Steps steps={guide.steps} />
-      <View style={styles.notes}>
-        {guide.notes.map((note) => (
-          <Banner key={note} text={note} />
-        ))}
-      </View>
+      <Steps steps={guide.steps} footer={guide.notes.join('\n\n')} />
     </Page>
   );
 }
@@ -35,5 +29,4 @@ export default function GuideScreen(): ReactElement {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   title: { flex: 1 },
-  notes: { gap: space.sm },
 });

@@ -1,6 +1,7 @@
 import type { PhoneSession } from '@overmark/core/session/phone/phone-session';
+import type { SessionState } from '@overmark/core/session/phone/session-state';
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -20,8 +21,16 @@ interface ConnectionProgressProps {
   pickedName: string | null;
 }
 
+/** Holds the last state before closing, so that the words don't change as the screen slides away. */
+function useOpenState(session: PhoneSession): SessionState {
+  const state = useStore(session.state);
+  const [shown, setShown] = useState(state);
+  if (state !== shown && state.phase !== 'closed') setShown(state);
+  return shown;
+}
+
 export function ConnectionProgress({ session, pickedName }: ConnectionProgressProps): ReactElement {
-  const { phase, code, mustConfirm, computer } = useStore(session.state);
+  const { phase, code, mustConfirm, computer } = useOpenState(session);
   const { retry, ...notice } = PHASE_WORDING[phase](computer?.name ?? pickedName ?? 'your computer');
   const focused = useIsFocused();
 

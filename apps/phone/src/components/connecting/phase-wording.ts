@@ -65,10 +65,10 @@ export const PHASE_WORDING: Record<Phase, (name: string) => PhaseWording> = {
     retry: 'Try again',
   }),
   unreachable: (name) => ({
-    icon: 'cloud-offline-outline',
+    icon: 'unlink',
     tone: 'warning',
     title: 'Can’t reach the computer',
-    help: `Check that Overmark is running on ${name}, on the same Wi-Fi.`,
+    help: `Check that Overmark is running on ${name}. On Wi-Fi, both must be on the same network.`,
     retry: 'Try again',
   }),
   wrongKey: (name) => ({

@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   groupTitle: { paddingHorizontal: space.lg, fontWeight: '600' },
   groupAction: {
     position: 'absolute',
-    top: -14,
+    top: -12,
     right: 0,
     zIndex: 1,
     minHeight: TAP_TARGET,

@@ -7,11 +7,17 @@ import { usePalette } from '@/theme/use-theme';
 import { Group } from './list';
 import { Text } from './text';
 
+interface StepsProps {
+  title?: string;
+  steps: readonly string[];
+  footer?: string;
+}
+
 /** Numbered instructions on a card. */
-export function Steps({ title, steps }: { title?: string; steps: readonly string[] }): ReactElement {
+export function Steps({ title, steps, footer }: StepsProps): ReactElement {
   const palette = usePalette();
   return (
-    <Group title={title}>
+    <Group title={title} footer={footer}>
       {steps.map((step, index) => (
         <View key={step} accessible style={styles.step}>
           <View style={[styles.number, { backgroundColor: palette.fill }]}>

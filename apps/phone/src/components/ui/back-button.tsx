@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { space } from '@/theme/tokens';
+
+import { IconButton } from './icon-button';
+
+export function BackButton(): ReactElement {
+  return (
+    <IconButton
+      label="Back"
+      icon="chevron-back"
+      filled
+      onPress={() => router.back()}
+      style={{ marginLeft: space.lg }}
+    />
+  );
+}
