@@ -16,6 +16,8 @@ export const AESSealedData = {
 
 export async function aesDecryptAsync({ iv, ciphertext, tag }, key: Buffer, { output }) {
   const decipher = createDecipheriv('aes-256-gcm', key, iv).setAuthTag(tag);
-  const plain = Buffer.concat([decipher.update(ciphertext), decipher.final()]);
+  // An Android cipher may leave room for the tag in its output, and the module returns all of it.
+  const spare = Buffer.alloc(process.env.EXPO_OS === 'android' ? tag.length : 0);
+  const plain = Buffer.concat([decipher.update(ciphertext), decipher.final(), spare]);
   return output === 'base64' ? plain.toString('base64') : new Uint8Array(plain);
 }

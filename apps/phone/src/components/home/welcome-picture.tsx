@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { INK_COLORS } from '@/constants/ink';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { usePalette } from '@/theme/use-theme';
 
 const BAR_HEIGHTS = [18, 30, 24, 52];
@@ -41,10 +42,11 @@ function MarkedSlide({ inkWidth }: { inkWidth: number }): ReactElement {
 /** The whole product in a picture: the same mark on a phone and on a laptop. */
 export function WelcomePicture(): ReactElement {
   const palette = usePalette();
+  const width = useIsTablet() ? 400 : 248;
   const device = { fill: palette.raised, stroke: palette.text, strokeWidth: 3 };
   return (
     <View aria-hidden>
-      <Svg width={248} height={124} viewBox="0 0 264 132">
+      <Svg width={width} height={width / 2} viewBox="0 0 264 132">
         <G transform="translate(22 4)">
           <Rect width={168} height={100} rx={9} {...device} />
           <MarkedSlide inkWidth={3.5} />

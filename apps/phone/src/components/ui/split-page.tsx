@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { space } from '@/theme/tokens';
 
 import { Page } from './page';
@@ -16,11 +17,12 @@ interface SplitPageProps {
 /** A headerless screen in two parts: one above the other, or side by side where the window is wide and low. */
 export function SplitPage({ header, first, second, centred }: SplitPageProps): ReactElement {
   const { width, height } = useWindowDimensions();
-  const beside = width > height && width >= 640 && height < 600;
+  const tablet = useIsTablet();
+  const beside = !tablet && width > height && width >= 640;
   const stackedWidth = centred ? 400 : undefined;
   return (
     <Page headerless centred={centred} maxWidth={beside ? 880 : stackedWidth}>
-      <View style={styles.whole}>
+      <View style={[styles.whole, tablet && !centred && styles.roomy]}>
         {header}
         <View style={[styles.parts, beside && styles.beside, beside && centred && styles.middle]}>
           <View style={[styles.parts, beside && styles.half]}>{first}</View>
@@ -33,6 +35,7 @@ export function SplitPage({ header, first, second, centred }: SplitPageProps): R
 
 const styles = StyleSheet.create({
   whole: { gap: space.lg },
+  roomy: { gap: space.xl, marginTop: space.xxl },
   parts: { gap: space.xl },
   beside: { flexDirection: 'row' },
   middle: { alignItems: 'center' },
