@@ -61,6 +61,13 @@ function authorityFile(cookie: Buffer): Buffer {
   return Buffer.concat([anyDisplay, counted(Buffer.from('MIT-MAGIC-COOKIE-1')), counted(cookie)]);
 }
 
+const modeOf = ({ width, height }: PixelRect): string => `${width}by${height}`;
+
+function placement(index: number, rect: PixelRect | null): string[] {
+  const place = rect ? ['--mode', modeOf(rect), '--pos', `${rect.x}x${rect.y}`] : ['--off'];
+  return ['--output', `DUMMY${index}`, ...place, ...(rect && index === 0 ? ['--primary'] : [])];
+}
+
 async function end(child: ChildProcess): Promise<void> {
   if (child.pid === undefined || child.exitCode !== null || child.signalCode !== null) return;
   child.kill();
@@ -118,6 +125,7 @@ export async function startVirtualDesktop(options: VirtualDesktopOptions = {}): 
   const x: XSession = await connectToX({ env, cookie });
   const children: ChildProcess[] = [];
   const knownModes = new Set<string>();
+  const outputs = new Map<number, PixelRect | null>();
   let compositor: ChildProcess | undefined;
 
   const isOwned = async (selection: string): Promise<boolean> => {
@@ -144,26 +152,27 @@ export async function startVirtualDesktop(options: VirtualDesktopOptions = {}): 
       await until('the compositor', async () => (await isOwned('_NET_WM_CM_S0')) === running);
     },
     async setOutput(index, rect) {
-      const output = `DUMMY${index}`;
-      if (!rect) return void (await desktop.run('xrandr', '--output', output, '--off'));
-      const { width, height } = rect;
-      const mode = `${width}by${height}`;
-      const timings = [
-        60,
-        width,
-        width + 8,
-        width + 16,
-        width + 24,
-        height,
-        height + 1,
-        height + 2,
-        height + 3,
-      ];
-      if (!knownModes.has(mode)) await desktop.run('xrandr', '--newmode', mode, ...timings.map(String));
-      knownModes.add(mode);
-      await desktop.run('xrandr', '--addmode', output, mode);
-      const place = ['--mode', mode, '--pos', `${rect.x}x${rect.y}`, ...(index === 0 ? ['--primary'] : [])];
-      await desktop.run('xrandr', '--output', output, ...place);
+      if (rect) {
+        const { width, height } = rect;
+        const timings = [
+          60,
+          width,
+          width + 8,
+          width + 16,
+          width + 24,
+          height,
+          height + 1,
+          height + 2,
+          height + 3,
+        ];
+        if (!knownModes.has(modeOf(rect)))
+          await desktop.run('xrandr', '--newmode', modeOf(rect), ...timings.map(String));
+        knownModes.add(modeOf(rect));
+        await desktop.run('xrandr', '--addmode', `DUMMY${index}`, modeOf(rect));
+      }
+      outputs.set(index, rect);
+      // All are placed again, because xrandr shifts whatever is plugged in to the top left.
+      await desktop.run('xrandr', ...[...outputs].flatMap(([each, place]) => placement(each, place)));
     },
     async stop() {
       process.off('exit', killServer);

@@ -75,7 +75,8 @@ export class Screen {
     const pixmap = await this.upload(content, await this.bounds());
     client.ChangeWindowAttributes(root, { backgroundPixmap: pixmap });
     client.ChangeProperty(0, root, await atom('_XROOTPMAP_ID'), await atom('PIXMAP'), 32, [pixmap]);
-    client.ClearArea(root, 0, 0, 0, 0, 0);
+    // The exposure is what makes xcompmgr repaint.
+    client.ClearArea(root, 0, 0, 0, 0, 1);
     await this.x.sync();
   }
 

@@ -22,6 +22,8 @@ export interface FrontWindow {
 export interface Desktop {
   /** Mirrored displays count as one. An id stays the same across restarts and replugging. */
   displays(): readonly Display[];
+  /** The scaling that the system applies to a display (1.5 is 150%), or null where it has none. */
+  scaleOf(displayId: string): number | null;
   permissions(): Permissions;
   /**
    * Fires when displays or permissions change; the overlay's content must then be shown again.
@@ -33,8 +35,14 @@ export interface Desktop {
    * Does nothing for a display that is gone.
    */
   show(displayId: string, rect: PixelRect, pixels: Buffer): void;
-  /** What the display shows, with the overlay only if `captureIncludesOverlay`. Alpha has no meaning. */
-  capture(displayId: string, rect: PixelRect): Promise<Bitmap>;
+  /**
+   * What the display shows, with the overlay only if `captureIncludesOverlay`. Alpha has no meaning.
+   * A system may put the pixels in `spare`, which must be large enough, and so save an allocation.
+   * Rejects for a display that is gone, and on some systems while the screen is locked.
+   */
+  capture(displayId: string, rect: PixelRect, spare?: Buffer): Promise<Bitmap>;
+  /** The whole display as the audience sees it. */
+  captureWithOverlay(displayId: string): Promise<Bitmap>;
   /** The whole display with no overlay, which is hidden for this one capture where it must be. */
   captureBeneath(displayId: string): Promise<Bitmap>;
   /**

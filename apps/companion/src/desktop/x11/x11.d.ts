@@ -20,7 +20,10 @@ declare module 'x11' {
     name?: string;
     wid?: number;
     wid1?: number;
+    type: number;
+    window?: number;
     atom?: number;
+    owner?: number;
     keycode?: number;
     damage?: number;
     area?: { x: number; y: number; w: number; h: number };
@@ -128,7 +131,6 @@ declare module 'x11' {
   }
 
   export interface Extensions {
-    composite: { RedirectWindow: Request; UnredirectWindow: Request };
     damage: { Create: Request; Destroy: Request; Subtract: Request };
     fixes: {
       SelectSelectionInput: Request;
@@ -137,16 +139,13 @@ declare module 'x11' {
       SetPictureClipRegion: Request;
     };
     randr: {
+      firstEvent: number;
       SelectInput: Request;
       GetScreenResourcesCurrent(
         root: number,
         reply: Reply<{ config_timestamp: number; outputs: number[] }>,
       ): void;
-      GetOutputInfo(
-        output: number,
-        time: number,
-        reply: Reply<{ name: string; crtc: number; connection: number }>,
-      ): void;
+      GetOutputInfo(output: number, time: number, reply: Reply<{ name: string; crtc: number }>): void;
       GetCrtcInfo(
         crtc: number,
         time: number,
@@ -165,16 +164,12 @@ declare module 'x11' {
       ): void;
     };
     render: {
+      mono1: number;
+      rgb24: number;
       rgba32: number;
-      pictFormats: {
-        formats: { id: number; depth: number; redShift: number; blueShift: number; alphaMask: number }[];
-      };
       findVisualFormat(visual: number): number | undefined;
       CreatePicture(id: number, drawable: number, format: number, values?: Values): void;
       FillRectangles(operator: number, picture: number, colour: number[], rectangles: number[]): void;
-      SetPictureTransform(picture: number, matrix: number[]): void;
-      SetPictureFilter(picture: number, name: string): void;
-      CreateSolidFill: Request;
       Composite: Request;
       FreePicture: Request;
     };
@@ -191,11 +186,12 @@ declare module 'x11' {
         y: number,
         rectangles: number[][],
       ): void;
+      QueryExtents(window: number, reply: Reply<{ boundingShaped: boolean }>): void;
       Mask: Request;
       SelectInput: Request;
     };
     shm: {
-      Attach(segment: number, systemId: number, readOnly: boolean, reply: Reply<void>): void;
+      AttachFd(segment: number, file: number, readOnly: boolean, reply: Reply<void>): void;
       Detach: Request;
       GetImage(
         drawable: number,
