@@ -12,6 +12,8 @@ import { useStartUp } from '@/hooks/use-start-up';
 import { typeScale } from '@/theme/tokens';
 import { usePalette, useScheme } from '@/theme/use-theme';
 
+export { CrashNotice as ErrorBoundary } from '@/components/crash-notice';
+
 /** A link or a reload that opens another screen still has Home beneath it. */
 export const unstable_settings = { anchor: 'index' };
 
