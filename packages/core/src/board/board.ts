@@ -188,8 +188,9 @@ export class Board extends EventEmitter<{ changed(cause: Cause, ids: readonly st
     const { before } = this.image;
     const after = this.heldImage();
     this.image = null;
-    if (after !== before) this.record({ before: before ? [before] : [], after: after ? [after] : [] });
-    this.publish();
+    if (after !== before)
+      this.history.record({ before: before ? [before] : [], after: after ? [after] : [] });
+    this.historyChanged();
   }
 
   removeImage(): void {
@@ -230,8 +231,7 @@ export class Board extends EventEmitter<{ changed(cause: Cause, ids: readonly st
     if (!this.scene.openStroke) this.stroke = null;
     this.image = this.image && this.heldImage() ? { id: this.image.id, before: null } : null;
     this.history.reset();
-    this.forgetSparePictures();
-    this.publish();
+    this.historyChanged();
   }
 
   private refuseMark(displayId: string): Refusal | null {
@@ -268,13 +268,13 @@ export class Board extends EventEmitter<{ changed(cause: Cause, ids: readonly st
 
   private record(step: Step): void {
     this.history.record(step);
-    this.forgetSparePictures();
-    this.publish();
+    this.historyChanged();
   }
 
-  private forgetSparePictures(): void {
+  private historyChanged(): void {
     for (const id of this.scene.sparePictureIds())
       if (!this.history.mentions(id)) this.scene.forgetPicture(id);
+    this.publish();
   }
 
   private publish(): void {

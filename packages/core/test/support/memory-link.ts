@@ -44,6 +44,11 @@ export class Wire {
     for (const side of sides.length > 0 ? sides : (['phone', 'host'] as const)) this.deaf[side] = true;
   }
 
+  /** Holds up everything sent from now on, for this long. */
+  stall(ms: number) {
+    this.sendingUntil.phone = this.sendingUntil.host = this.clock.now() + ms;
+  }
+
   /** Loses what is on its way, and both sides hear of it. */
   cut() {
     this.silence();

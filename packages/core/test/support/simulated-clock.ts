@@ -43,6 +43,7 @@ export class SimulatedClock implements Clock {
 export class DeviceClock implements Clock {
   private readonly live = new Set<() => void>();
   private held: (() => void)[] | null = null;
+  private dead = false;
   wallOffset = 0;
 
   constructor(
@@ -58,6 +59,7 @@ export class DeviceClock implements Clock {
   }
 
   after = (delayMs: number, action: () => void) => {
+    if (this.dead) return () => {};
     const fire = () => {
       if (this.live.delete(stop)) action();
     };
@@ -80,6 +82,7 @@ export class DeviceClock implements Clock {
   }
 
   die() {
+    this.dead = true;
     for (const stop of this.live) stop();
     this.live.clear();
   }
