@@ -1,0 +1,58 @@
+import type { InkChunk } from '@overmark/core/geometry/ink-paths';
+import { union } from '@overmark/core/geometry/rects';
+import type { PixelRect } from '@overmark/core/geometry/spaces';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { layerBox, type Projection } from './projection';
+
+/** As few paths as the widths allow. */
+export function joinChunks(chunks: readonly InkChunk[]): InkChunk {
+  const byWidth = new Map<number, string>();
+  for (const { paths } of chunks)
+    for (const { d, width } of paths) byWidth.set(width, (byWidth.get(width) ?? '') + d);
+  const paths = [...byWidth].map(([width, d]) => ({ d, width }));
+  return { paths, bounds: chunks.map((chunk) => chunk.bounds).reduce(union) };
+}
+
+export const InkPaths = memo(function InkPaths(props: { ink: InkChunk; color: string }): ReactElement[] {
+  return props.ink.paths.map(({ d, width }) => (
+    <Path
+      key={width}
+      d={d}
+      fill="none"
+      stroke={props.color}
+      strokeWidth={width}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  ));
+});
+
+interface InkSvgProps {
+  bounds: PixelRect;
+  projection: Projection;
+  children: ReactNode;
+}
+
+/**
+ * One layer of paths in display pixels. A phone paints a whole layer again when anything in it changes,
+ * into a bitmap of its size, so a layer is no larger than the part of its ink that is in sight.
+ */
+export function InkSvg({ bounds, projection, children }: InkSvgProps): ReactElement | null {
+  const box = layerBox(bounds, projection);
+  if (!box) return null;
+  const { x, y, scale } = projection;
+  const viewBox = [box.x - x, box.y - y, box.width, box.height].map((length) => length / scale).join(' ');
+  return (
+    <Svg
+      width={box.width}
+      height={box.height}
+      viewBox={viewBox}
+      preserveAspectRatio="none"
+      style={{ position: 'absolute', left: box.x, top: box.y }}
+    >
+      {children}
+    </Svg>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useEasel, useTools } from '@/hooks/use-easel';
+import { usePreferences } from '@/stores/preferences';
+import { corners, TAP_TARGET } from '@/theme/tokens';
+import { usePalette } from '@/theme/use-theme';
+
+/** One pill in two halves: the first switches Fade, and the second shows its seconds and opens its sheet. */
+export function FadeControl({ upright }: { upright: boolean }): ReactElement {
+  const easel = useEasel();
+  const fade = useTools((tools) => tools.fade);
+  const seconds = usePreferences((preferences) => preferences.fadeSeconds);
+  const palette = usePalette();
+  const ink = fade ? 'onAccent' : 'text';
+  return (
+    <View
+      style={[
+        !upright && styles.lying,
+        corners.pill,
+        { backgroundColor: fade ? palette.accent : palette.fill },
+      ]}
+    >
+      <Touchable
+        aria-label="Fade"
+        accessibilityState={{ selected: fade }}
+        aria-pressed={fade}
+        accessibilityHint={fade ? `Marks leave after ${seconds} s` : 'Marks stay'}
+        haptic="select"
+        pressedScale={0.9}
+        onPress={() => easel.tools.setState({ fade: !fade })}
+        style={[styles.half, upright ? styles.top : styles.left]}
+      >
+        <Icon name={fade ? 'timer' : 'timer-outline'} size={18} color={palette[ink]} />
+        <Text variant="caption" color={ink} maxFontSizeMultiplier={1.1} style={styles.word}>
+          Fade
+        </Text>
+      </Touchable>
+      <Touchable
+        aria-label={`Fading options, ${seconds} s`}
+        pressedScale={0.9}
+        onPress={() => easel.showSheet('fade')}
+        style={styles.half}
+      >
+        <Text variant="note" color={ink} maxFontSizeMultiplier={1.2} style={styles.seconds}>
+          {seconds} s
+        </Text>
+        <Icon name="chevron-down" size={11} color={palette[ink]} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lying: { flexDirection: 'row' },
+  half: { width: TAP_TARGET, height: TAP_TARGET, alignItems: 'center', justifyContent: 'center' },
+  left: { paddingLeft: 6 },
+  top: { paddingTop: 6 },
+  word: { lineHeight: 14 },
+  seconds: { fontWeight: '600', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GlassPanel } from '@/components/ui/glass-panel';
+import { corners, space, TAP_TARGET } from '@/theme/tokens';
+
+import { FadeControl } from './fade-control';
+import { HistoryButtons } from './history-buttons';
+import { FingerButton, InkButton, MarkTools } from './mark-tools';
+
+interface ToolbarProps {
+  /** How long the bar may be, in layout points. */
+  room: number;
+  stageTools?: ReactNode;
+}
+
+const RIM = 3;
+const lengthOf = (buttons: number): number => buttons * TAP_TARGET + 2 * RIM;
+
+/** Portrait: every control below the picture, in two rows on a phone and one on a tablet. */
+export function ToolDock({ room, stageTools }: ToolbarProps): ReactElement {
+  const oneRow = room >= lengthOf(17);
+  return (
+    <GlassPanel role="toolbar" style={[styles.panel, oneRow ? styles.longDock : styles.dock]}>
+      <View style={styles.row}>
+        <MarkTools />
+        <FingerButton />
+        <InkButton />
+      </View>
+      <View style={styles.row}>
+        {stageTools}
+        <FadeControl upright={false} />
+        <HistoryButtons />
+      </View>
+    </GlassPanel>
+  );
+}
+
+/** Landscape, on the left: two columns on a phone and one on a tablet. */
+export function ToolRail({ room, stageTools }: ToolbarProps): ReactElement {
+  const columns = room >= lengthOf(stageTools ? 10 : 7) ? 1 : 2;
+  return (
+    <GlassPanel role="toolbar" style={[styles.panel, styles.rail, styles.grid, { width: lengthOf(columns) }]}>
+      <MarkTools />
+      {stageTools}
+      <InkButton />
+    </GlassPanel>
+  );
+}
+
+/** Landscape, on the right. */
+export function ActionRail(): ReactElement {
+  return (
+    <GlassPanel role="toolbar" style={[styles.panel, styles.rail]}>
+      <HistoryButtons />
+      <FadeControl upright />
+      <FingerButton />
+    </GlassPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { alignSelf: 'center', padding: RIM, ...corners.sheet, borderRadius: TAP_TARGET / 2 + RIM },
+  dock: { width: '100%', maxWidth: 440, gap: space.xs },
+  longDock: { flexDirection: 'row', gap: space.md },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  rail: { rowGap: space.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});
