@@ -2,7 +2,7 @@ import { readSync } from 'node:fs';
 import { area } from '@overmark/core/geometry/rects';
 import type { PixelRect } from '@overmark/core/geometry/spaces';
 import type { Bitmap } from '../desktop';
-import { ALL_PLANES, Z_PIXMAP, type Connection } from './connection';
+import { COLOUR_PLANES, Z_PIXMAP, type Connection } from './connection';
 import { shareMemory, type SharedMemory } from './shared-memory';
 import type { Painter } from './window-stack';
 
@@ -56,12 +56,23 @@ export class PixelReader {
     // The server gives BGRX. Set one byte late that is XBGR, which a native swap turns into RGBX.
     if (memory) {
       await connection.ask((reply) =>
-        memory.shm.GetImage(pixmap, 0, 0, width, height, ALL_PLANES, Z_PIXMAP, memory.segment, offset, reply),
+        memory.shm.GetImage(
+          pixmap,
+          0,
+          0,
+          width,
+          height,
+          COLOUR_PLANES,
+          Z_PIXMAP,
+          memory.segment,
+          offset,
+          reply,
+        ),
       );
       readSync(memory.file, into, 1, into.length - 1, offset);
     } else {
       const { data } = await connection.ask<{ data: Buffer }>((reply) =>
-        connection.client.GetImage(Z_PIXMAP, pixmap, 0, 0, width, height, ALL_PLANES, reply),
+        connection.client.GetImage(Z_PIXMAP, pixmap, 0, 0, width, height, COLOUR_PLANES, reply),
       );
       data.copy(into, 1);
     }

@@ -1,0 +1,95 @@
+import { area, union, wholeDisplay } from '@overmark/core/geometry/rects';
+import { clamp, type DisplaySize, type PixelRect } from '@overmark/core/geometry/spaces';
+import { MOST_SHRINK, type Encoding } from './encode';
+
+export interface Plan extends Encoding {
+  readonly kind: 'base' | 'patch';
+  /** In the display's pixels. */
+  readonly rect: PixelRect;
+}
+
+export const SHARP_QUALITY = 75;
+const LOWEST_QUALITY = 5;
+const LARGEST_PATCH_SHARE = 1 / 3;
+/** A change this soon after the last is motion, which is sent softer to keep up. */
+const MOTION_GAP_MS = 100;
+/** After this long without motion, what was sent soft is sent again sharp. */
+const SETTLE_MS = 200;
+/** At 960×540 and 30 frames a second, this stays within 8 Mbit/s on the wire. */
+const MOVING_BYTES_PER_PIXEL = 22_000 / (960 * 540);
+
+/** Decides what to send the phone, which holds one base picture and one patch for all changes since. */
+export class FramePlanner {
+  private base: { shrink: number; soft: boolean; at: number } | null = null;
+  private patch: { rect: PixelRect; soft: boolean } | null = null;
+  private changedAt = -Infinity;
+  private movingQuality = 40;
+  private shrinks = { still: 1, moving: 1 };
+
+  constructor(private readonly display: DisplaySize) {}
+
+  /** A still picture is at least as wide as the phone can show, and a moving one about as wide. */
+  setViewWidth(widthPx: number): void {
+    const { display } = this;
+    const most = Math.min(MOST_SHRINK, display.widthPx, display.heightPx);
+    const ratio = clamp(display.widthPx / widthPx, 1, most);
+    if (this.base && Math.floor(ratio) < this.shrinks.still) this.base = null;
+    this.shrinks = { still: Math.floor(ratio), moving: Math.round(ratio) };
+  }
+
+  /** When a frame is due although nothing changes. */
+  get dueAt(): number {
+    if (!this.base) return -Infinity;
+    if (this.base.soft) return this.base.at + SETTLE_MS;
+    return this.patch?.soft ? this.changedAt + SETTLE_MS : Infinity;
+  }
+
+  /** `noticedAt` is when the change was first reported: on a slow link that is long before `now`. */
+  next(changed: PixelRect | null, noticedAt: number, now: number): Plan | null {
+    const due = now >= this.dueAt;
+    const moving = changed !== null && noticedAt - this.changedAt < MOTION_GAP_MS;
+    if (changed) this.changedAt = now;
+    else if (!due) return null;
+
+    const { base, patch } = this;
+    const rect = changed && patch ? union(changed, patch.rect) : (changed ?? patch?.rect);
+    if (!base || !rect) return this.newBase(false, now);
+    if (this.isLarge(rect))
+      return this.newBase(moving && (this.isLarge(changed!) || now - base.at < SETTLE_MS), now);
+    // A spinner in a corner must not keep the rest of the picture soft.
+    if (base.soft && due) return this.newBase(false, now);
+    const encoding = this.encoding(moving && area(rect) > this.movingBytes, base.shrink);
+    this.patch = { rect, soft: encoding.quality < SHARP_QUALITY };
+    return { kind: 'patch', rect, ...encoding };
+  }
+
+  /** Steers the quality of motion towards its share of the link. */
+  sent({ thorough }: Plan, bytes: number): void {
+    if (thorough)
+      this.movingQuality = clamp(
+        this.movingQuality * clamp(this.movingBytes / bytes, 0.25, 1.25),
+        LOWEST_QUALITY,
+        SHARP_QUALITY,
+      );
+  }
+
+  private get movingBytes(): number {
+    return (area(wholeDisplay(this.display)) / this.shrinks.moving ** 2) * MOVING_BYTES_PER_PIXEL;
+  }
+
+  private isLarge(rect: PixelRect): boolean {
+    return area(rect) > area(wholeDisplay(this.display)) * LARGEST_PATCH_SHARE;
+  }
+
+  private encoding(moving: boolean, shrink: number): Encoding {
+    return { shrink, quality: moving ? Math.round(this.movingQuality) : SHARP_QUALITY, thorough: moving };
+  }
+
+  private newBase(moving: boolean, now: number): Plan {
+    const encoding = this.encoding(moving, moving ? this.shrinks.moving : this.shrinks.still);
+    const soft = encoding.quality < SHARP_QUALITY || encoding.shrink > this.shrinks.still;
+    this.base = { shrink: encoding.shrink, soft, at: now };
+    this.patch = null;
+    return { kind: 'base', rect: wholeDisplay(this.display), ...encoding };
+  }
+}
