@@ -11,6 +11,7 @@ import { space, TAP_TARGET } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-theme';
 
 import { ActionRail, ToolDock, ToolRail } from './controls/toolbars';
+import { ToolHint } from './note';
 import { FadeSheet } from './sheets/fade-sheet';
 import { InkSheet } from './sheets/ink-sheet';
 import { TextSheet } from './sheets/text-sheet';
@@ -62,7 +63,10 @@ export function CanvasLayout(props: CanvasLayoutProps): ReactElement {
           {landscape && <ToolRail room={railHeight} stageTools={stageTools} />}
           <View style={styles.screen}>
             {children}
-            <View style={styles.notes}>{notes}</View>
+            <View style={styles.notes}>
+              {notes}
+              <ToolHint />
+            </View>
           </View>
           {landscape && <ActionRail />}
         </View>
@@ -81,7 +85,14 @@ export function CanvasLayout(props: CanvasLayoutProps): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm, height: TAP_TARGET },
-  middle: { flexGrow: 1, flexShrink: 0, flexDirection: 'row', justifyContent: 'center' },
+  middle: {
+    flexGrow: 1,
+    flexShrink: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
   centred: { justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row' },
   notes: {

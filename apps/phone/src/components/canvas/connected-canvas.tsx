@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { WhiteMat } from '@/api/photos/white-mat';
 import { IconButton } from '@/components/ui/icon-button';
 import { useLeaving } from '@/hooks/use-leaving';
 import { easelFor } from '@/stores/easel/easel';
@@ -13,7 +14,10 @@ import { CanvasLayout } from './canvas-layout';
 import { ConnectionIndicator } from './controls/connection-indicator';
 import { DisplayButton } from './controls/display-button';
 import { Pill } from './controls/pill';
+import { StageTools } from './controls/stage-tools';
+import { Strip } from './controls/strip';
 import { GreyBoardNote } from './grey-board-note';
+import { SessionNotes } from './session-notes';
 import { DisplaySheet } from './sheets/display-sheet';
 import { SaveSheet } from './sheets/save-sheet';
 
@@ -55,10 +59,14 @@ export function ConnectedCanvas({ session }: { session: PhoneSession }): ReactEl
           </Pill>
         </>
       }
+      strip={<Strip session={session} />}
+      stageTools={<StageTools session={session} />}
+      notes={<SessionNotes session={session} />}
     >
       <BoardGlass ground={BOARD_COLORS.grey}>
         <GreyBoardNote session={session} />
       </BoardGlass>
+      <WhiteMat />
       <DisplaySheet session={session} />
       <SaveSheet session={session} />
     </CanvasLayout>

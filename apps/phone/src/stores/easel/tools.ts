@@ -19,6 +19,7 @@ export interface Tools {
   /** Where the text that is being typed will go. */
   readonly textAt: InkPoint | null;
   readonly sheet: SheetName | null;
+  readonly preparingImage: boolean;
 }
 
 export function startingTools(): Tools {
@@ -32,6 +33,7 @@ export function startingTools(): Tools {
     textStyle: { size: 48, bold: false, background: true },
     textAt: null,
     sheet: null,
+    preparingImage: false,
   };
 }
 
