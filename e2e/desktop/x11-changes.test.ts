@@ -4,7 +4,7 @@ import type { Extensions } from 'x11';
 import { openDesktop } from '../../apps/companion/src/desktop/open-desktop';
 import { UserError } from '../../apps/companion/src/user-error';
 import { ask } from '../../scripts/virtual-desktop-client';
-import { eventually, filled, pictureOf } from './conformance';
+import { eventually, filled, pictureOf } from './trial';
 import { openX11, type OpenX11 } from './open-x11';
 
 const SMALL = { size: { width: 640, height: 480 } };
