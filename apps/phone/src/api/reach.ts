@@ -1,20 +1,21 @@
-import type { Transport } from '@overmark/core/protocol/link';
 import type { Target } from '@overmark/core/session/phone/attempt';
+import { Platform } from 'react-native';
 
-import { dialWebSockets } from './links/websocket';
+import { Bluetooth } from './links/bluetooth';
+import { dialAndroidCable, dialAppleCable } from './links/cable';
+import { discoveryOver } from './links/discovery';
+import { routesToKnown, type KnownComputer, type Means } from './links/routes';
+import { browser } from './native/browser';
+import { loopbackServer } from './native/loopback-server';
+import { radio } from './native/radio';
 
-/** A computer whose key is known, from its QR code or an earlier pairing. */
-export interface KnownComputer {
-  readonly id: string;
-  readonly key: string;
-  readonly name: string;
-  /** Most likely first. None, and no port, if it was only ever reached by cable or Bluetooth. */
-  readonly hosts: readonly string[];
-  readonly port: number | null;
-  readonly lastTransport?: Transport;
-}
+export type { KnownComputer };
+
+export const means: Means = {
+  discover: browser && discoveryOver(browser),
+  cable: Platform.OS === 'android' ? dialAndroidCable : loopbackServer && dialAppleCable(loopbackServer),
+  bluetooth: radio && new Bluetooth(radio),
+};
 
 /** Every way that may lead to a known computer. */
-export function reach({ key, hosts, port }: KnownComputer): Target {
-  return { key, dial: dialWebSockets(port === null ? [] : hosts.map((host) => ({ host, port }))) };
-}
+export const reach = (computer: KnownComputer): Target => routesToKnown(means, computer);

@@ -1,0 +1,4 @@
+import type { Browser } from '../links/discovery';
+
+/** A web page cannot search the network. */
+export const browser: Browser | null = null;
