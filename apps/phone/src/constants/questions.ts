@@ -27,7 +27,7 @@ export const QUESTIONS = [
   {
     question: 'Why has my finger stopped drawing?',
     answer:
-      'Once you use a stylus, a finger pans instead, so that your hand can rest on the glass. Tap the finger button beside the tools to draw with a finger again.',
+      'Once you use a stylus, a finger pans instead, so that your hand can rest on the glass. Tap the hand button to draw with a finger again.',
   },
   {
     question: 'Can I draw on a projector?',
