@@ -1,0 +1,154 @@
+// The app's real session on a real WebSocket, with no screen.
+import { once } from 'node:events';
+import type { Pen } from '@overmark/core/board/board';
+import { inkPoint } from '@overmark/core/board/ink-points';
+import { normalPoint } from '@overmark/core/geometry/spaces';
+import { toBytes } from '@overmark/core/protocol/crypto';
+import type { Dialer, Link } from '@overmark/core/protocol/link';
+import type { Pairings, Phase } from '@overmark/core/session/phone/connection';
+import type { Frame } from '@overmark/core/session/phone/frames';
+import { PhoneSession } from '@overmark/core/session/phone/phone-session';
+import { MemoryPairings } from '@overmark/core/testing/memory-stores';
+import { systemClock } from '@overmark/core/time/system-clock';
+import { WebSocket } from 'ws';
+import { nodeCrypto } from '../../apps/companion/src/node-crypto';
+import type { Companion } from './companion';
+import { until } from './until';
+
+/** Normalised x and y. */
+export type Spot = readonly [number, number];
+
+export const PEN: Pen = {
+  tool: 'pen',
+  color: '#FF3B30',
+  width: 6,
+  fade: false,
+  fadeSeconds: 3,
+  keepTogether: false,
+};
+
+export function linkOver(socket: WebSocket): Link {
+  return {
+    transport: 'wifi',
+    listen(listener) {
+      socket.on('close', () => listener.closed());
+      socket.on('message', (data: Buffer, isBinary) =>
+        isBinary ? listener.message(data) : listener.piece(Buffer.from(data.toString(), 'base64')),
+      );
+    },
+    send: (packet) => socket.send(packet),
+    sendPiece: (packet) => socket.send(Buffer.from(packet).toString('base64')),
+    close: () => socket.close(),
+  };
+}
+
+export async function openSocket(port: number, localAddress?: string): Promise<WebSocket> {
+  const socket = new WebSocket(`ws://127.0.0.1:${port}/`, { localAddress }).on('error', () => undefined);
+  await once(socket, 'open');
+  return socket;
+}
+
+export const dialPort =
+  (port: number): Dialer =>
+  (offer) => {
+    // An attempt that is over closes any link that it is offered.
+    openSocket(port).then(
+      (socket) => offer(linkOver(socket)),
+      () => undefined,
+    );
+    return () => undefined;
+  };
+
+export const jpegOf = (frame: Frame): Buffer => Buffer.concat(frame.jpeg.map(toBytes));
+
+export interface ClientOptions {
+  readonly deviceName?: string;
+  /** A relay's port, in place of the companion's. */
+  readonly port?: number;
+  readonly dial?: Dialer;
+  /** Another client's `pairings` make this the same phone, started afresh. */
+  readonly pairings?: Pairings;
+  /** Live view stays off unless this is given. */
+  readonly viewWidthPx?: number;
+  /** Takes each frame, and must call its `shown`. Otherwise frames are kept in `frames` and acknowledged at once. */
+  readonly onFrame?: (frame: Frame) => void;
+}
+
+export class Client {
+  readonly session: PhoneSession;
+  readonly pairings: Pairings;
+  readonly frames: Frame[] = [];
+
+  /** Starts to connect at once. */
+  constructor({ pairing }: Pick<Companion, 'pairing'>, options: ClientOptions = {}) {
+    const {
+      deviceName = 'Stage tablet',
+      port = pairing.port,
+      dial = dialPort(port),
+      viewWidthPx = 0,
+    } = options;
+    const { onFrame = (frame) => (this.frames.push(frame), frame.shown()) } = options;
+    this.pairings = options.pairings ?? new MemoryPairings();
+    this.session = new PhoneSession({
+      clock: systemClock,
+      crypto: nodeCrypto,
+      deviceName,
+      pairings: this.pairings,
+      target: { dial, key: pairing.key, reachLimitMs: 30_000 },
+    });
+    this.session.picture.subscribe(({ base, patch }) => {
+      const frame = patch ?? base;
+      if (frame) onFrame(frame);
+    });
+    this.session.setViewWidth(viewWidthPx);
+    this.session.connect();
+  }
+
+  get phase(): Phase {
+    return this.session.state.getState().phase;
+  }
+
+  get displayId(): string {
+    return this.session.state.getState().activeDisplayId!;
+  }
+
+  async reaches(phase: Phase): Promise<void> {
+    await until(`the phase "${phase}"`, () => this.phase === phase).catch((error: Error) => {
+      throw new Error(`${error.message} It is "${this.phase}".`);
+    });
+  }
+
+  /** The six digits, once the phone shows them. */
+  code(): Promise<string> {
+    return until('the six digits', () => this.session.state.getState().code);
+  }
+
+  /** Draws one whole stroke on the active display, and returns its id. */
+  draw(spots: readonly Spot[], pen: Partial<Pen> = {}): string {
+    const { board } = this.session;
+    const [first, ...others] = spots.map(([x, y]) => inkPoint(normalPoint(x, y)));
+    const refusal = board.beginStroke(this.displayId, { ...PEN, ...pen }, first!);
+    if (refusal) throw new Error(`The stroke was refused: ${JSON.stringify(refusal)}`);
+    const { id } = board.scene.openStroke!;
+    for (const point of others) board.extendStroke(point);
+    board.endStroke();
+    return id;
+  }
+
+  close(): void {
+    this.session.close();
+  }
+}
+
+/** A client that is presenting: newly approved, or, with `pairings`, let in by its token. */
+export async function connectClient(
+  companion: Companion,
+  options: ClientOptions & { readonly remember?: boolean } = {},
+): Promise<Client> {
+  const client = new Client(companion, options);
+  if (!client.pairings.find(companion.pairing.key)?.token) {
+    await companion.answer(options.remember === false ? 'y' : 'r', await client.code());
+  }
+  await client.reaches('connected');
+  return client;
+}

@@ -1,0 +1,5 @@
+import { buildCompanion } from './build-companion';
+import { buildWeb } from './build-web';
+
+await buildCompanion();
+await buildWeb();
