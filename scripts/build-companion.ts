@@ -35,6 +35,7 @@ async function make(): Promise<void> {
       ...shared,
       entryPoints: {
         overmark: 'apps/companion/src/main.ts',
+        'bleno-process': 'apps/companion/src/links/bluetooth/bleno-process.ts',
         'system-worker': 'apps/companion/src/desktop/system-worker.ts',
       },
       outdir: DIST,
