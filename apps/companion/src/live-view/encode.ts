@@ -1,3 +1,4 @@
+import { area } from '@overmark/core/geometry/rects';
 import type { DisplaySize, PixelRect } from '@overmark/core/geometry/spaces';
 import sharp from 'sharp';
 import type { Bitmap } from '../desktop/desktop';
@@ -45,13 +46,33 @@ function averageRow(source: DataView, start: number, stride: number, shrink: num
   }
 }
 
+/** The same from four pixels of each square: exact for halving, and several times as fast. */
+function sampleRow(source: DataView, start: number, stride: number, shrink: number, rgb: Uint8Array): void {
+  const inset = shrink >> 2;
+  const across = (shrink - 1 - 2 * inset) * 4;
+  const down = (across >> 2) * stride;
+  for (let to = 0, end = rgb.length, at = start + inset * (4 + stride); to < end; to += 3, at += shrink * 4) {
+    const a = source.getInt32(at, true);
+    const b = source.getInt32(at + across, true);
+    const c = source.getInt32(at + down, true);
+    const d = source.getInt32(at + down + across, true);
+    const redBlue = (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff) + (d & 0xff00ff);
+    rgb[to] = redBlue >> 2;
+    rgb[to + 1] = ((a & 0xff00) + (b & 0xff00) + (c & 0xff00) + (d & 0xff00)) >> 10;
+    rgb[to + 2] = redBlue >> 18;
+  }
+}
+
+/** Up to here, dropping the fourth channel ourselves is quicker than setting sharp up to do it. */
+const SMALL_PIXELS = 100_000;
+
 export const MOST_SHRINK = 16;
 
 export interface Encoding {
   readonly shrink: number;
   readonly quality: number;
-  /** Saves about a quarter of the bytes at low quality, and takes twice as long. */
-  readonly thorough: boolean;
+  /** Motion is scaled more roughly, and packed more tightly. */
+  readonly moving: boolean;
 }
 
 /** Turns parts of a bitmap into JPEG, off the main thread. One at a time, and the bitmap must hold still. */
@@ -61,38 +82,42 @@ export class Encoder {
   constructor(private readonly bitmap: Bitmap) {}
 
   /** `rect` is in the picture's pixels. */
-  async encode(rect: PixelRect, { shrink, quality, thorough }: Encoding): Promise<Buffer> {
+  async encode(rect: PixelRect, { shrink, quality, moving }: Encoding): Promise<Buffer> {
     const { width, height, data } = this.bitmap;
     // With a fourth channel, sharp's own resize takes several times as long as the encoding.
     const image =
-      shrink === 1
+      shrink === 1 && area(rect) > SMALL_PIXELS
         ? sharp(data, { raw: { width, height, channels: 4 } })
             .extract({ left: rect.x, top: rect.y, width: rect.width, height: rect.height })
             .removeAlpha()
-        : sharp(await this.average(rect, shrink), {
+        : sharp(await this.toRgb(rect, shrink, moving || shrink <= 2 ? sampleRow : averageRow), {
             raw: { width: rect.width, height: rect.height, channels: 3 },
           });
-    return image.jpeg({ quality, optimiseCoding: thorough }).toBuffer();
+    return image.jpeg({ quality, optimiseCoding: moving }).toBuffer();
   }
 
-  private async average(rect: PixelRect, shrink: number): Promise<Buffer> {
+  private async toRgb(rect: PixelRect, shrink: number, fillRow: typeof averageRow): Promise<Buffer> {
     const { width, data } = this.bitmap;
     const source = new DataView(data.buffer, data.byteOffset, data.length);
     const rowBytes = rect.width * 3;
     if (this.shrunk.length < rowBytes * rect.height)
       this.shrunk = Buffer.allocUnsafeSlow(rowBytes * rect.height);
-    await inSlices(rect.height, rect.width * shrink * shrink, (from, to) => {
-      for (let row = from; row < to; row++) {
-        const start = ((rect.y + row) * width + rect.x) * shrink * 4;
-        averageRow(
-          source,
-          start,
-          width * 4,
-          shrink,
-          this.shrunk.subarray(row * rowBytes, (row + 1) * rowBytes),
-        );
-      }
-    });
+    await inSlices(
+      rect.height,
+      rect.width * (fillRow === sampleRow ? 4 : 2 * shrink * shrink),
+      (from, to) => {
+        for (let row = from; row < to; row++) {
+          const start = ((rect.y + row) * width + rect.x) * shrink * 4;
+          averageRow(
+            source,
+            start,
+            width * 4,
+            shrink,
+            this.shrunk.subarray(row * rowBytes, (row + 1) * rowBytes),
+          );
+        }
+      },
+    );
     return this.shrunk.subarray(0, rowBytes * rect.height);
   }
 }

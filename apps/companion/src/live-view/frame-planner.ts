@@ -64,8 +64,8 @@ export class FramePlanner {
   }
 
   /** Steers the quality of motion towards its share of the link. */
-  sent({ thorough }: Plan, bytes: number): void {
-    if (thorough)
+  sent({ moving }: Plan, bytes: number): void {
+    if (moving)
       this.movingQuality = clamp(
         this.movingQuality * clamp(this.movingBytes / bytes, 0.25, 1.25),
         LOWEST_QUALITY,
@@ -82,7 +82,7 @@ export class FramePlanner {
   }
 
   private encoding(moving: boolean, shrink: number): Encoding {
-    return { shrink, quality: moving ? Math.round(this.movingQuality) : SHARP_QUALITY, thorough: moving };
+    return { shrink, quality: moving ? Math.round(this.movingQuality) : SHARP_QUALITY, moving };
   }
 
   private newBase(moving: boolean, now: number): Plan {
