@@ -113,7 +113,7 @@ export const COMPUTER_GUIDES = {
     color: 'orange',
     steps: [
       'For live view, sign in to an X11 (Xorg) session. On Wayland you draw on a grey board instead.',
-      'If the computer runs a firewall, allow the port that Overmark prints as it starts.',
+      'If the computer runs a firewall, allow Overmark’s port. It is 47821 unless the App address in the terminal shows another.',
     ],
     notes: [
       'Smooth fading needs a compositor, which most desktops have. Without one, marks vanish at once when their time is up.',
