@@ -23,6 +23,8 @@ export interface StreamOptions {
 /** Just over 30 frames a second. One more may come early, so that an uneven source loses none. */
 const FRAME_INTERVAL_MS = 32;
 const RETRY_MS = 500;
+/** A larger display is captured in bands, so that it is not held in memory twice. */
+const BAND_PIXELS = 1920 * 1200;
 const ONE_PIXEL: PixelRect = { x: 0, y: 0, width: 1, height: 1 };
 
 /** Live view of one display at one size: captures what may have changed, and sends what did. */
@@ -34,6 +36,8 @@ export class Stream {
   private readonly alarm: Alarm;
   private readonly stopWatching: () => void;
   private suspect: { rect: PixelRect; since: number } | null = null;
+  /** What is in the mirror and not yet on the phone. */
+  private changed: PixelRect | null = null;
   private paintedIsNews = false;
   private nextFrameAt = -Infinity;
   private state: 'idle' | 'busy' | 'closed' = 'idle';
@@ -42,7 +46,7 @@ export class Stream {
     const { desktop, clock, display, still } = options;
     const bytes = still ? 0 : display.widthPx * display.heightPx * 4;
     this.mirror = still ?? { width: display.widthPx, height: display.heightPx, data: Buffer.alloc(bytes) };
-    this.spare = Buffer.allocUnsafeSlow(bytes);
+    this.spare = Buffer.allocUnsafeSlow(Math.min(bytes, BAND_PIXELS * 4));
     this.encoder = new Encoder(this.mirror);
     this.planner = new FramePlanner({ widthPx: this.mirror.width, heightPx: this.mirror.height });
     this.alarm = new Alarm(clock, () => this.proceed());
@@ -93,27 +97,38 @@ export class Stream {
     if (!suspect) queueMicrotask(() => this.proceed());
   }
 
+  private async refreshMirror(rect: PixelRect): Promise<void> {
+    const { desktop, display } = this.options;
+    const rows = Math.floor(BAND_PIXELS / rect.width);
+    for (let top = 0; top < rect.height; top += rows) {
+      const band = { ...rect, y: rect.y + top, height: Math.min(rows, rect.height - top) };
+      const changed = await absorb(this.mirror, band, await desktop.capture(display.id, band, this.spare));
+      if (changed) this.changed = union(changed, this.changed ?? changed);
+    }
+  }
+
   private async sendFrame(): Promise<void> {
-    const { desktop, clock, display, still, lastPainted } = this.options;
+    const { clock, display, still, lastPainted } = this.options;
     const began = clock.now();
     const painted = lastPainted?.() ?? null;
-    const { suspect, paintedIsNews } = this;
+    const { suspect } = this;
     this.suspect = null;
+    if (this.paintedIsNews) this.changed ??= ONE_PIXEL;
     this.paintedIsNews = false;
-
-    let changed = paintedIsNews ? ONE_PIXEL : null;
     if (suspect || lastPainted) {
       // Ink that was painted just now may not have been reported yet, and the frame will claim to show it.
       const rect = lastPainted ? wholeDisplay(display) : suspect!.rect;
-      const capture = await desktop.capture(display.id, rect, this.spare).catch(() => null);
-      if (!capture) {
+      try {
+        await this.refreshMirror(rect);
+      } catch {
         // The screen is locked, or the display is going.
         this.nextFrameAt = clock.now() + RETRY_MS;
         return this.look(rect);
       }
-      changed = (await absorb(this.mirror, rect, capture)) ?? changed;
     }
 
+    const { changed } = this;
+    this.changed = null;
     const plan = this.planner.next(changed, suspect?.since ?? began, began);
     if (!plan) return;
     const size = pictureSize(this.mirror, plan.shrink);

@@ -1,0 +1,84 @@
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startVirtualDesktop, type VirtualDesktop } from '../../scripts/virtual-desktop';
+import { connectClient, jpegOf, PEN, type Client } from '../support/client';
+import { startCompanion, type Companion } from '../support/companion';
+import { openScreen, Picture, type Screen } from '../support/screen';
+import { eventually } from './trial';
+
+const MAIN = { x: 0, y: 0, width: 960, height: 540 };
+const SIDE = { x: 960, y: 40, width: 601, height: 803 };
+const LINE = [
+  [0.2, 0.5],
+  [0.4, 0.5],
+] as const;
+
+let virtual: VirtualDesktop, screen: Screen, companion: Companion, client: Client;
+beforeAll(async () => {
+  virtual = await startVirtualDesktop({ outputs: [MAIN, SIDE] });
+  screen = await openScreen(virtual);
+  await screen.setBackground('#204060');
+  companion = await startCompanion({ desktop: virtual });
+  client = await connectClient(companion, { viewWidthPx: 4000 });
+});
+afterAll(async () => {
+  client.close();
+  await companion.stop();
+  screen.close();
+  await virtual.stop();
+});
+
+/** The base with its patch, as the phone holds them. */
+async function held() {
+  const { base, patch } = client.session.picture.getState();
+  const over = patch ? [{ input: jpegOf(patch), left: patch.rect.x, top: patch.rect.y }] : [];
+  return Picture.decode(await sharp(jpegOf(base!)).composite(over).png().toBuffer());
+}
+const inkOnScreen = async (rect = MAIN) => (await screen.read(rect)).find(PEN.color);
+
+test('with a compositor, drawing and undoing on a still screen sends no frame', async () => {
+  const window = await screen.show('#FFFFFF', { x: 800, y: 400, width: 64, height: 64 });
+  await eventually(async () => expect((await held()).find('#FFFFFF')?.pixels).toBe(64 * 64));
+  const before = client.frames.length;
+  client.draw(LINE, { width: 30 });
+  await eventually(async () => expect(await inkOnScreen()).not.toBeNull());
+  client.session.board.undo();
+  await eventually(async () => expect(await inkOnScreen()).toBeNull());
+
+  await window.paint('#00C000', { x: 0, y: 0, width: 16, height: 16 });
+  await eventually(async () => expect((await held()).find('#00C000')).not.toBeNull());
+  expect(client.frames.slice(before)).toMatchObject([{ painted: null }]);
+  expect((await held()).find(PEN.color)).toBeNull();
+  await window.close();
+});
+
+test('with none, a frame shows a mark when it says so, and an undone mark leaves no ghost', async () => {
+  await virtual.setCompositor(false);
+  await eventually(() => expect(client.frames.at(-1)!.painted).not.toBeNull());
+  const id = client.draw(LINE, { width: 30 });
+  await eventually(() => expect(client.frames.at(-1)!.shows(id)).toBe(true));
+  expect((await held()).find(PEN.color)?.centre.x).toBeCloseTo(0.3 * MAIN.width, -0.5);
+  client.session.board.undo();
+  await eventually(async () => expect((await held()).find(PEN.color)).toBeNull());
+  await virtual.setCompositor(true);
+});
+
+test('picture and ink follow the chosen display as it is turned and unplugged in mid-stroke', async () => {
+  const { session } = client;
+  session.selectDisplay('DUMMY1');
+  await eventually(async () => expect(await held()).toMatchObject({ width: 601, height: 803 }));
+  client.draw(LINE, { width: 30 });
+  const turned = { ...SIDE, width: 803, height: 601 };
+  await virtual.setOutput(1, turned);
+  await eventually(async () => {
+    expect(await held()).toMatchObject({ width: 803, height: 601 });
+    expect((await inkOnScreen(turned))?.centre.x).toBeCloseTo(0.3 * 803, -0.3);
+    expect(await inkOnScreen(MAIN)).toBeNull();
+  });
+
+  session.board.beginStroke('DUMMY1', PEN, session.board.scene.list()[0]!.points[0]);
+  await virtual.setOutput(1, null);
+  await eventually(async () => expect(await held()).toMatchObject({ width: 960, height: 540 }));
+  expect(client.displayId).toBe('DUMMY0');
+  expect(await inkOnScreen(MAIN)).toBeNull();
+});
