@@ -39,11 +39,16 @@ export const messageOf = (error: unknown): string => (error instanceof Error ? e
 export async function keepTrying(
   signal: AbortSignal,
   pauseMs: number,
-  attempt: () => Promise<void>,
+  attempt: (signal: AbortSignal) => Promise<void>,
   failed: (error: unknown) => void,
 ): Promise<void> {
   while (!signal.aborted) {
-    await attempt().catch((error: unknown) => signal.aborted || failed(error));
+    // A socket that never connects leaves its listener on a signal, so each try gets one to throw away.
+    const own = new AbortController();
+    const abort = (): void => own.abort();
+    signal.addEventListener('abort', abort);
+    await attempt(own.signal).catch((error: unknown) => signal.aborted || failed(error));
+    signal.removeEventListener('abort', abort);
     await sleep(pauseMs, null, { signal }).catch(() => undefined);
   }
 }

@@ -34,7 +34,9 @@ function createInterface(
       ]),
     ),
   });
-  return new Exported(name);
+  // Its constructor blanks these on the instance, which hides what `configureMembers` has just set.
+  const { $methods, $properties } = Exported.prototype;
+  return Object.assign(new Exported(name), { $methods, $properties });
 }
 
 const characteristic = (uuid: string, flag: string): Properties => ({

@@ -109,6 +109,7 @@ export function run({ signal, name, accept, report }: TransportContext): Promise
     report(await register(bus, name, links).catch(explain));
     await changed;
   };
-  const attempt = (): Promise<void> => onSystemBus(signal, serve).finally(() => links.endAll());
+  const attempt = (stopped: AbortSignal): Promise<void> =>
+    onSystemBus(stopped, serve).finally(() => links.endAll());
   return keepTrying(signal, RETRY_MS, attempt, (error) => report(explain(error)));
 }

@@ -102,9 +102,9 @@ export async function run({ signal, accept, report }: TransportContext): Promise
     update(statusOf(list));
     return true;
   };
-  const attempt = async (): Promise<void> => {
+  const attempt = async (stopped: AbortSignal): Promise<void> => {
     forwarded = [];
-    await trackDevices(signal, listed).finally(() => update(NO_DAEMON));
+    await trackDevices(stopped, listed).finally(() => update(NO_DAEMON));
   };
   await keepTrying(signal, DAEMON_RETRY_MS, attempt, () => undefined);
 

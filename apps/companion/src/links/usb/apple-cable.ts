@@ -41,8 +41,8 @@ async function serveDevices({ signal, accept, report }: TransportContext): Promi
     const device = { plug: new AbortController(), linked: false };
     devices.set(deviceId, device);
     update();
-    const knock = async (): Promise<void> => {
-      const socket = await connectToDevice(deviceId, CABLE_PORT, device.plug.signal);
+    const knock = async (unplugged: AbortSignal): Promise<void> => {
+      const socket = await connectToDevice(deviceId, CABLE_PORT, unplugged);
       if (!socket || socket.destroyed) return;
       const closed = new Promise((resolve) => socket.on('close', resolve));
       accept(linkOverStream(streamOverSocket(socket), 'usb'));
@@ -68,7 +68,7 @@ export function run(context: TransportContext): Promise<void> {
   return keepTrying(
     context.signal,
     DAEMON_RETRY_MS,
-    () => serveDevices(context),
+    (signal) => serveDevices({ ...context, signal }),
     () => context.report(noDaemon()),
   );
 }
