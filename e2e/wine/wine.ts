@@ -66,6 +66,15 @@ async function makePrefix(folder: string) {
   await run('ld', ['-m', 'i386pep', '--shared', '-e', '0', '-o', library, definition]);
 }
 
+/** Unmanaged, node.exe's windows stack by Windows' rules, and not by the X window manager's. */
+const settings = (dpi: number) => String.raw`
+[Control Panel\\Desktop]
+"LogPixels"=dword:${dpi.toString(16).padStart(8, '0')}
+
+[Software\\Wine\\AppDefaults\\node.exe\\X11 Driver]
+"Managed"="N"
+`;
+
 /** A Windows of its own on one virtual desktop: a fresh registry over the cached system files. */
 export async function startWine(desktop: VirtualDesktop, { dpi = 96 } = {}) {
   const [node, template] = await Promise.all([
@@ -79,8 +88,7 @@ export async function startWine(desktop: VirtualDesktop, { dpi = 96 } = {}) {
   for (const file of ['system.reg', 'user.reg', 'userdef.reg', '.update-timestamp']) {
     await copyFile(join(template, file), join(prefix, file));
   }
-  const scaling = `"LogPixels"=dword:${dpi.toString(16).padStart(8, '0')}`;
-  await appendFile(join(prefix, 'user.reg'), `\n[Control Panel\\\\Desktop]\n${scaling}\n`);
+  await appendFile(join(prefix, 'user.reg'), settings(dpi));
   // Until something asks, the dummy driver reports only its first output as connected.
   await desktop.run('xrandr', '--query');
   await mkdir(join(prefix, 'dosdevices'));

@@ -60,6 +60,12 @@ export class LayeredWindow {
     this.update(this.upToDate ? { left: x, top: y, right: x + width, bottom: y + height } : null);
   }
 
+  isBlank(): boolean {
+    const { pixels } = this.surface;
+    // The first byte is zero, and each byte equals the next.
+    return pixels[0] === 0 && pixels.subarray(1).equals(pixels.subarray(0, -1));
+  }
+
   /** By opacity, since hiding the window itself may be animated. */
   setVisible(visible: boolean): void {
     this.visible = visible;

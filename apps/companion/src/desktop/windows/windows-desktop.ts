@@ -16,8 +16,9 @@ import { kernel32 } from './win32';
 import { pumpMessages } from './window';
 
 const PUMP_INTERVAL_MS = 100;
-/** Three refreshes at 60 Hz, for the overlay to have left the screen or come back. */
-const SETTLE_MS = 50;
+/** Two refreshes at 60 Hz, for the overlay to have left the screen or come back. */
+const SETTLE_MS = 35;
+const MAX_LOOKS = 20;
 const ES_SYSTEM_REQUIRED = 0x1;
 const ES_DISPLAY_REQUIRED = 0x2;
 const ES_CONTINUOUS = 0x8000_0000;
@@ -87,13 +88,14 @@ class WindowsDesktop implements Desktop {
   }
 
   captureBeneath(displayId: string): Promise<Bitmap> {
-    const still = this.inTurn(async () => {
+    return this.inTurn(async () => {
+      const marked = await this.copyScreen(displayId);
+      if (this.overlays.get(displayId)?.isBlank() ?? true) return marked;
       this.hideOnly(displayId);
-      await delay(SETTLE_MS);
-      return this.copyScreen(displayId).finally(() => this.hideOnly(null));
+      const still = await this.copyOnceChanged(displayId, marked).finally(() => this.hideOnly(null));
+      await this.copyOnceChanged(displayId, still);
+      return still;
     });
-    void this.inTurn(() => delay(SETTLE_MS));
-    return still;
   }
 
   captureWithOverlay(displayId: string): Promise<Bitmap> {
@@ -137,8 +139,8 @@ class WindowsDesktop implements Desktop {
   }
 
   /** Live view must not take a frame while the overlay is hidden, or the marks would blink on the phone. */
-  private inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
-    const result = this.captures.then(step);
+  private inTurn(capture: () => Promise<Bitmap>): Promise<Bitmap> {
+    const result = this.captures.then(capture);
     this.captures = result.catch(() => undefined);
     return result;
   }
@@ -149,6 +151,15 @@ class WindowsDesktop implements Desktop {
     const rect = part ?? wholeDisplay(placed.display);
     const pixels = await this.thread.run('capture', onDesktop(rect, placed.bounds));
     return { width: rect.width, height: rect.height, data: Buffer.from(pixels) };
+  }
+
+  /** If nothing ever changes, the overlay made no difference to see, and so neither does the wait. */
+  private async copyOnceChanged(displayId: string, previous: Bitmap): Promise<Bitmap> {
+    for (let looks = 1; ; looks++) {
+      await delay(SETTLE_MS);
+      const picture = await this.copyScreen(displayId);
+      if (looks === MAX_LOOKS || !picture.data.equals(previous.data)) return picture;
+    }
   }
 
   private hideOnly(displayId: string | null): void {

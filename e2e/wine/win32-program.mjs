@@ -3,6 +3,8 @@
 import koffi from 'koffi';
 
 const WS_POPUP_VISIBLE = 0x9000_0000;
+const WS_EX_TOPMOST = 0x8;
+const WM_SETTEXT = 0xc;
 const WM_KEYDOWN = 0x100;
 const WM_LBUTTONDOWN = 0x201;
 
@@ -16,7 +18,19 @@ const dispatchMessage = user32.func('intptr_t DispatchMessageW(const MSG *)');
 
 const [title, ...box] = process.argv.slice(2);
 user32.func('int SetProcessDPIAware()')();
-const window = createWindow(0, 'Edit', title, WS_POPUP_VISIBLE, ...box.map(Number), null, null, null, null);
+const window = createWindow(
+  WS_EX_TOPMOST,
+  'Edit',
+  '',
+  WS_POPUP_VISIBLE,
+  ...box.map(Number),
+  null,
+  null,
+  null,
+  null,
+);
+// An edit control keeps its text to itself, so the title is set apart from it.
+user32.func('intptr_t DefWindowProcW(void *, uint32, uintptr_t, str16)')(window, WM_SETTEXT, 0, title);
 user32.func('int SetForegroundWindow(void *)')(window);
 user32.func('int HideCaret(void *)')(window);
 console.log('ready');
