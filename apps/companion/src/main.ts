@@ -11,7 +11,7 @@ async function main(): Promise<number> {
       console.log(options.command === 'help' ? HELP : version);
       return 0;
     case 'doctor':
-      throw new UserError('This build has no doctor.');
+      return (await import('./doctor/run-doctor')).runDoctor();
     case 'run':
       await (await import('./cli/run')).run(options);
       return 0;
