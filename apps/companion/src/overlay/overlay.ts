@@ -1,77 +1,172 @@
 import { EventEmitter } from 'node:events';
 import type { Item } from '@overmark/core/board/items';
+import { EMPTY_STAGE } from '@overmark/core/board/stage';
 import type { Host } from '@overmark/core/session/host/host';
 import { Alarm, type Clock } from '@overmark/core/time/clock';
 import type { Bitmap, Desktop } from '../desktop/desktop';
 import { DisplayPainter } from './display-painter';
+import { bytesOf } from './surface';
 
+/** Stands in for the live screen while blur or zoom covers it. */
 export interface Still {
   readonly displayId: string;
   readonly bitmap: Bitmap;
 }
 
-/** Keeps every display's overlay showing the host's scene. */
+/** The longest that ink should wait behind other painting. */
+const SLICE_MS = 1;
+/** Timers run a little late, so this gives at least 60 frames a second. */
+const EXIT_FRAME_MS = 14;
+
+/** Keeps every display's overlay showing the host's scene and stage. */
 export class Overlay {
   readonly events = new EventEmitter<{ still: []; settled: [] }>();
-  readonly still: Still | null = null;
+  still: Still | null = null;
   private readonly painters = new Map<string, DisplayPainter>();
+  private readonly exiting = new Set<string>();
   private readonly nextExitFrame: Alarm;
-  private readonly stopWatching: () => void;
-  private scheduled = false;
+  private readonly stops: (() => void)[];
+  private woken = false;
+  private nextSlice: NodeJS.Immediate | undefined;
+  private wasUnsettled = false;
 
   constructor(
     private readonly desktop: Desktop,
     private readonly host: Pick<Host, 'scene' | 'state'>,
-    clock: Clock,
+    private readonly clock: Clock,
   ) {
-    const { scene } = host;
     this.nextExitFrame = new Alarm(clock, () => this.stepExits());
-    scene.on('put', (item) => this.painterOf(item)?.put(item, item === scene.openStroke));
-    scene.on('removed', (item) => this.painterOf(item)?.remove(item));
-    scene.on('extended', (stroke, length) => this.painterOf(stroke)?.extend(stroke, length));
-    scene.on('ended', (stroke) => this.painterOf(stroke)?.end(stroke));
-    scene.on('exiting', () => this.stepExits());
-    this.stopWatching = desktop.onChange(() => this.rebuild());
+    this.followScene();
+    this.stops = [
+      desktop.onChange(() => this.rebuild()),
+      host.state.subscribe((state, before) => {
+        if (state.stage !== before.stage || state.activeDisplayId !== before.activeDisplayId) this.setStage();
+        if (state.slides.index !== before.slides.index) this.retakeStill();
+      }),
+    ];
     this.rebuild();
   }
 
+  /**
+   * Paints pending ink, and a slice of anything else. True if the overlay then shows every change so far;
+   * otherwise `settled` fires once it does.
+   */
   flush(): boolean {
-    this.scheduled = false;
-    for (const painter of this.painters.values()) painter.paint();
-    return true;
+    const painters = [...this.painters.values()];
+    for (const painter of painters) painter.paintInk();
+    const untilMs = performance.now() + SLICE_MS;
+    for (const painter of painters) if (painter.hasWork) painter.paintFrame(untilMs);
+    if (painters.some((painter) => painter.hasWork)) {
+      this.nextSlice ??= setImmediate(() => {
+        this.nextSlice = undefined;
+        this.paint();
+      });
+    }
+    const settled = painters.every((painter) => !painter.hasWork && !painter.stagehand.isWaiting);
+    this.wasUnsettled ||= !settled;
+    if (settled && this.wasUnsettled) this.wake();
+    return settled;
   }
 
-  retakeStill(): void {}
+  /** One display's overlay as it stands, in premultiplied RGBA; null if the display is gone. */
+  snapshot(displayId: string): Bitmap | null {
+    const surface = this.painters.get(displayId)?.snapshot();
+    return surface ? { width: surface.width, height: surface.height, data: bytesOf(surface) } : null;
+  }
+
+  /** The slide has changed, so a still that is in use is out of date. */
+  retakeStill(): void {
+    for (const painter of this.painters.values()) painter.stagehand.retakeStill();
+  }
 
   close(): void {
-    this.stopWatching();
+    for (const stop of this.stops) stop();
     this.nextExitFrame.cancel();
-    this.painters.clear();
+    clearImmediate(this.nextSlice);
+    this.dropPainters();
   }
 
-  private painterOf(item: Item): DisplayPainter | undefined {
-    if (!this.scheduled) queueMicrotask(() => this.flush());
-    this.scheduled = true;
-    return this.painters.get(item.displayId);
+  private followScene(): void {
+    const { scene } = this.host;
+    const painterOf = (item: Item): DisplayPainter | undefined => this.painters.get(item.displayId);
+    scene.on('put', (item, previous) => {
+      const sameKind = previous?.displayId === item.displayId && previous.tool === item.tool;
+      if (previous && !sameKind) painterOf(previous)?.remove(previous);
+      painterOf(item)?.put(item);
+    });
+    scene.on('removed', (item) => painterOf(item)?.remove(item));
+    scene.on('extended', (stroke, previousLength) => painterOf(stroke)?.extend(stroke, previousLength));
+    scene.on('ended', (stroke) => painterOf(stroke)?.end(stroke));
+    scene.on('picture', (id) => {
+      const image = scene.get(id);
+      if (image) painterOf(image)?.put(image);
+    });
+    scene.on('exiting', (ids) => {
+      if (!this.desktop.permissions().translucent) return;
+      if (this.exiting.size === 0) this.nextExitFrame.set(EXIT_FRAME_MS);
+      for (const id of ids) this.exiting.add(id);
+    });
   }
 
+  /** A mark that was given more time in mid-exit is painted once more, whole again. */
   private stepExits(): void {
     const { scene } = this.host;
-    const exiting = scene.fadingIds().filter((id) => scene.opacityOf(id) < 1);
-    for (const item of exiting.map((id) => scene.get(id)!)) this.painterOf(item)?.refresh(item);
-    if (exiting.length > 0) this.nextExitFrame.set(15);
+    for (const id of this.exiting) {
+      const mark = scene.get(id);
+      if (mark) this.painters.get(mark.displayId)?.repaintMark(id);
+      if (scene.opacityOf(id) === 1) this.exiting.delete(id);
+    }
+    if (this.exiting.size > 0) this.nextExitFrame.set(EXIT_FRAME_MS);
+  }
+
+  /** A burst of messages is painted once, before the event loop moves on. */
+  private wake(): void {
+    if (this.woken) return;
+    this.woken = true;
+    queueMicrotask(() => this.paint());
+  }
+
+  private paint(): void {
+    this.woken = true;
+    const settled = this.flush();
+    this.woken = false;
+    this.announceStill();
+    if (!settled || !this.wasUnsettled) return;
+    this.wasUnsettled = false;
+    this.events.emit('settled');
+  }
+
+  private announceStill(): void {
+    const painter = [...this.painters.values()].find(({ stagehand }) => stagehand.still);
+    const bitmap = painter?.stagehand.still ?? undefined;
+    if (bitmap === this.still?.bitmap) return;
+    this.still = painter && bitmap ? { displayId: painter.display.id, bitmap } : null;
+    this.events.emit('still');
+  }
+
+  private setStage(): void {
+    const { stage, activeDisplayId } = this.host.state.getState();
+    for (const [id, { stagehand }] of this.painters)
+      stagehand.setStage(id === activeDisplayId ? stage : EMPTY_STAGE);
   }
 
   private rebuild(): void {
+    const { desktop, clock } = this;
     const { scene } = this.host;
-    const { translucent } = this.desktop.permissions();
-    const looks = {
-      opacityOf: (item: Item) => (translucent ? scene.opacityOf(item.id) : 1),
-      pictureOf: () => null,
-    };
+    const used = [...this.painters].filter(([, painter]) => painter.hasPainted).map(([id]) => id);
+    this.dropPainters();
+    for (const display of desktop.displays()) {
+      const painter = new DisplayPainter(display, { desktop, scene, clock, wake: () => this.wake() });
+      this.painters.set(display.id, painter);
+      for (const item of scene.list(display.id)) painter.put(item);
+      if (used.includes(display.id)) painter.repaintAll();
+    }
+    this.setStage();
+    this.wake();
+  }
+
+  private dropPainters(): void {
+    for (const painter of this.painters.values()) painter.stagehand.close();
     this.painters.clear();
-    for (const display of this.desktop.displays())
-      this.painters.set(display.id, new DisplayPainter(display, this.desktop, looks));
-    for (const item of scene.list()) this.painterOf(item)?.put(item, item === scene.openStroke);
   }
 }

@@ -1,19 +1,12 @@
-import { Path2D, type Image } from '@napi-rs/canvas';
-import type { PlacedImage, Stroke, TextMark } from '@overmark/core/board/items';
-import { imagePlacement } from '@overmark/core/geometry/image-placement';
+import { Path2D } from '@napi-rs/canvas';
+import { textOf, type Stroke, type TextMark } from '@overmark/core/board/items';
 import { inkChunk } from '@overmark/core/geometry/ink-paths';
-import type { DisplaySize, PixelRect } from '@overmark/core/geometry/spaces';
+import type { DisplaySize } from '@overmark/core/geometry/spaces';
 import { textLayout } from '@overmark/core/geometry/text-layout';
-import { fontFor } from './fonts';
+import { directionOf, interFont } from './fonts';
 import { visitPathBoxes } from './path-boxes';
 import { Region, type Grid } from './region';
 import type { Piece } from './tile';
-
-function partsOf(bounds: PixelRect, grid: Grid): PixelRect[] {
-  const region = new Region(grid);
-  region.add(bounds);
-  return region.parts();
-}
 
 export function chunkPiece(stroke: Stroke, index: number, size: DisplaySize, grid: Grid): Piece {
   const { paths } = inkChunk(stroke, index, size);
@@ -35,11 +28,14 @@ export function chunkPiece(stroke: Stroke, index: number, size: DisplaySize, gri
 
 export function textPiece(mark: TextMark, size: DisplaySize, grid: Grid): Piece {
   const { fontSizePx, box, cornerRadius, background, lines, bounds } = textLayout(mark, size);
+  const region = new Region(grid);
+  region.add(bounds);
+  const direction = directionOf(textOf(mark.lines));
   return {
     item: mark,
-    parts: partsOf(bounds, grid),
+    parts: region.parts(),
     group: mark.fade ? mark : null,
-    draw(context) {
+    draw(context, tile) {
       if (background) {
         const shape = new Path2D();
         shape.roundRect(box.x, box.y, box.width, box.height, cornerRadius);
@@ -47,30 +43,19 @@ export function textPiece(mark: TextMark, size: DisplaySize, grid: Grid): Piece 
         context.fill(shape);
       }
       context.fillStyle = mark.color;
+      context.font = interFont(fontSizePx, mark.textStyle.bold);
+      context.direction = direction;
+      context.textAlign = 'left';
       for (const { text, x, y, width } of lines) {
-        context.font = fontFor(text, fontSizePx, mark.textStyle.bold);
+        if (y + fontSizePx < tile.y || y - 2 * fontSizePx > tile.y + tile.height) continue;
         const measured = context.measureText(text).width;
-        if (measured === 0) continue;
+        if (measured === 0 || width === 0) continue;
         // Fallback fonts differ between phone and computer, and the box must not.
         context.save();
         context.transform(width / measured, 0, 0, 1, x, y);
         context.fillText(text, 0, 0);
         context.restore();
       }
-    },
-  };
-}
-
-export function imagePiece(image: PlacedImage, picture: Image, size: DisplaySize, grid: Grid): Piece {
-  const { centre, width, height, rotationDeg, bounds } = imagePlacement(image, size);
-  return {
-    item: image,
-    parts: partsOf(bounds, grid),
-    group: null,
-    draw(context) {
-      context.translate(centre.x, centre.y);
-      context.rotate((rotationDeg * Math.PI) / 180);
-      context.drawImage(picture, -width / 2, -height / 2, width, height);
     },
   };
 }

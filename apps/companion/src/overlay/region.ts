@@ -5,7 +5,7 @@ import { MAX_TILE_PX } from './pixel-runs';
 /** Sending a rectangle to the screen costs about as much as this many more pixels in another. */
 const RECT_COST_PX = 3000;
 /** No rectangle is so large that ink would wait noticeably behind it. */
-const MAX_RECT_PX = 128 * 1024;
+export const MAX_RECT_PX = 128 * 1024;
 
 /** Square tiles over a picture, numbered row by row. */
 export class Grid {

@@ -1,31 +1,27 @@
-import type { Image } from '@napi-rs/canvas';
-import type { Item, Stroke } from '@overmark/core/board/items';
+import type { Mark, Stroke } from '@overmark/core/board/items';
 import { chunkCount, finalChunkCount, growthBounds } from '@overmark/core/geometry/ink-paths';
 import type { DisplaySize, PixelRect } from '@overmark/core/geometry/spaces';
-import { chunkPiece, imagePiece, textPiece } from './pieces';
-import type { Surface } from './pixel-runs';
-import type { Grid } from './region';
+import { chunkPiece, textPiece } from './pieces';
+import { Grid } from './region';
+import type { Surface } from './surface';
 import { Tile, type Piece } from './tile';
 
-/** How items look at this moment, beyond what they say of themselves. */
-export interface Looks {
-  opacityOf(item: Item): number;
-  /** Null until an image's picture has been decoded. */
-  pictureOf(id: string): Image | null;
-}
+export type OpacityOf = (mark: Mark) => number;
 
 const partsOf = (pieces: readonly Piece[]): PixelRect[] => pieces.flatMap((piece) => piece.parts);
 
-/** Items on a transparent picture of one size. Each change returns the rectangles that it touched. */
+/** Marks on a transparent picture of one size. Each change returns the rectangles that it touched. */
 export class Sheet {
+  private readonly grid: Grid;
   private readonly tiles = new Map<number, Tile>();
   private readonly piecesById = new Map<string, Piece[]>();
 
   constructor(
     private readonly size: DisplaySize,
-    private readonly grid: Grid,
-    private readonly looks: Looks,
-  ) {}
+    private readonly opacityOf: OpacityOf,
+  ) {
+    this.grid = Grid.over(size);
+  }
 
   has(id: string): boolean {
     return this.piecesById.has(id);
@@ -35,11 +31,12 @@ export class Sheet {
     return partsOf(this.piecesById.get(id) ?? []);
   }
 
-  /** `open` says that the item is the stroke under the pen. */
-  put(item: Item, open = false): PixelRect[] {
-    const before = this.remove(item.id);
-    const pieces = this.piecesOf(item, open);
-    this.piecesById.set(item.id, pieces);
+  /** `open` says that the mark is the stroke under the pen. */
+  put(mark: Mark, open = false): PixelRect[] {
+    const before = this.remove(mark.id);
+    const pieces =
+      mark.tool === 'text' ? [textPiece(mark, this.size, this.grid)] : this.chunksFrom(0, mark, open);
+    this.piecesById.set(mark.id, pieces);
     for (const piece of pieces) this.attach(piece);
     return [...before, ...partsOf(pieces)];
   }
@@ -74,14 +71,7 @@ export class Sheet {
 
   paint(target: Surface): void {
     if (this.tiles.size === 0) return;
-    this.grid.split(target, (index) => this.tiles.get(index)?.paint(target, this.looks.opacityOf));
-  }
-
-  private piecesOf(item: Item, open: boolean): Piece[] {
-    if (item.tool === 'text') return [textPiece(item, this.size, this.grid)];
-    if (item.tool !== 'image') return this.chunksFrom(0, item, open);
-    const picture = this.looks.pictureOf(item.id);
-    return picture ? [imagePiece(item, picture, this.size, this.grid)] : [];
+    this.grid.split(target, (index) => this.tiles.get(index)?.paint(target, this.opacityOf));
   }
 
   /** The chunk that the pen can still change is a group of its own, so that the rest stay flattened. */

@@ -1,16 +1,17 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
-import { byDepth, type Item } from '@overmark/core/board/items';
+import { byDepth, type Mark } from '@overmark/core/board/items';
 import type { PixelRect } from '@overmark/core/geometry/spaces';
-import { blendRuns, OPAQUE, packRuns, wordsOf, type PixelRuns, type Surface } from './pixel-runs';
+import { blendRuns, packRuns, type PixelRuns } from './pixel-runs';
+import { OPAQUE, wordsOf, type Surface } from './surface';
 
-/** The unit of painting, which never changes: a chunk of a stroke, a text or an image. */
+/** The unit of painting, which never changes: a chunk of a stroke, or a text. */
 export interface Piece {
-  readonly item: Item;
+  readonly item: Mark;
   /** What it covers, as one rectangle in each tile. */
   readonly parts: readonly PixelRect[];
   /** Neighbours in depth are flattened together if they have the same group. */
   readonly group: object | null;
-  draw(context: SKRSContext2D): void;
+  draw(context: SKRSContext2D, tile: PixelRect): void;
 }
 
 /** The first `count` pieces of a group, flattened. */
@@ -20,14 +21,14 @@ interface Layer {
   runs: PixelRuns;
 }
 
-const contexts = new Map<number, { context: SKRSContext2D; pixels: Uint32Array }>();
+const contexts = new Map<number, { context: SKRSContext2D; pixels: Int32Array }>();
 
 // Skia's binding copies a whole canvas for each read, and frees a canvas only when it is collected.
 // So it draws into one small canvas for ever, and the pixels are kept and blended here.
-function workspace(tilePx: number): { context: SKRSContext2D; pixels: Uint32Array } {
+function workspace(tilePx: number): { context: SKRSContext2D; pixels: Int32Array } {
   let found = contexts.get(tilePx);
   if (!found) {
-    found = { context: createCanvas(tilePx, tilePx).getContext('2d'), pixels: new Uint32Array(tilePx ** 2) };
+    found = { context: createCanvas(tilePx, tilePx).getContext('2d'), pixels: new Int32Array(tilePx ** 2) };
     found.context.lineCap = found.context.lineJoin = 'round';
     contexts.set(tilePx, found);
   }
@@ -77,14 +78,12 @@ export class Tile {
     const layers: Layer[] = [];
     for (let at = 0; at < this.pieces.length;) {
       const first = this.pieces[at]!;
+      if (!known.has(first) && performance.now() > untilMs) return this.pause(layers, known);
       const layer = known.get(first) ?? { first, count: 1, runs: this.rasterise(first) };
       known.delete(first);
       layers.push(layer);
       for (at += layer.count; this.pieces[at]?.group === first.group; at++) {
-        if (performance.now() > untilMs) {
-          this.layers = [...layers, ...known.values()];
-          return false;
-        }
+        if (performance.now() > untilMs) return this.pause(layers, known);
         known.delete(this.pieces[at]!);
         this.grow(layer, this.pieces[at]!);
       }
@@ -94,12 +93,17 @@ export class Tile {
     return true;
   }
 
-  paint(target: Surface, opacityOf: (item: Item) => number): void {
+  paint(target: Surface, opacityOf: (item: Mark) => number): void {
     this.flatten();
     for (const { first, runs } of this.layers) {
       const share = first.group ? Math.round(opacityOf(first.item) * OPAQUE) : OPAQUE;
       blendRuns(runs, this.left, this.top, target, share);
     }
+  }
+
+  private pause(done: readonly Layer[], rest: ReadonlyMap<Piece, Layer>): false {
+    this.layers = [...done, ...rest.values()];
+    return false;
   }
 
   /** Forgets the layer that holds both the piece at this place and the one below it. */
@@ -126,7 +130,7 @@ export class Tile {
     context.resetTransform();
     context.clearRect(0, 0, this.tilePx, this.tilePx);
     context.translate(-this.left, -this.top);
-    piece.draw(context);
+    piece.draw(context, { x: this.left, y: this.top, width: this.tilePx, height: this.tilePx });
     return packRuns(wordsOf(context.canvas.data()), this.tilePx);
   }
 }
