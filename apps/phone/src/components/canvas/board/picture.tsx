@@ -5,6 +5,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useLiveView } from '@/hooks/use-live-view';
 import { useSettled } from '@/hooks/use-settled';
 import type { DrawnDisplay } from '@/stores/easel/easel';
+import { usePalette } from '@/theme/use-theme';
 
 import { LivePicture } from './live-picture';
 import { Marks } from './marks';
@@ -35,6 +36,7 @@ export function Picture({ viewport, display, ground, children }: PictureProps): 
   const painted = settled.glass === now.glass && settled.display === now.display ? settled : now;
   useLiveView(painted.scale * display.widthPx, display.widthPx);
 
+  const outlineColor = usePalette().fill;
   const growth = now.scale / painted.scale;
   const [x, y] = [now.x - box.x, now.y - box.y];
   const { glass } = viewport;
@@ -43,7 +45,9 @@ export function Picture({ viewport, display, ground, children }: PictureProps): 
       testID="board"
       style={[
         styles.board,
-        { left: box.x, top: box.y, width: box.width, height: box.height, backgroundColor: ground },
+        { width: box.width, height: box.height, backgroundColor: ground, outlineColor },
+        // Layout would round these to whole pixels, and the picture would lie beside where touches put it.
+        posed(box.x, box.y, 1),
       ]}
     >
       {children}
@@ -64,6 +68,13 @@ export function Picture({ viewport, display, ground, children }: PictureProps): 
 }
 
 const styles = StyleSheet.create({
-  board: { position: 'absolute', overflow: 'hidden' },
+  board: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
   layer: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left', pointerEvents: 'none' },
 });

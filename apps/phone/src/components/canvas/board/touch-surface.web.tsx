@@ -31,6 +31,8 @@ function listen(surface: HTMLElement, gestures: Gestures, signal: AbortSignal): 
   });
   on('pointerup', (event) => gestures.up(contactOf(event)));
   on('pointercancel', (event) => gestures.cancel(event.pointerId));
+  // Chromium moves a touch on to a nearby button, unless what it landed on takes clicks too.
+  on('click', () => undefined);
   on('contextmenu', (event) => event.preventDefault());
   // Otherwise Safari takes quick strokes for a double tap, and a tap ends as a click on what it opened.
   on('touchstart', (event) => event.preventDefault());

@@ -17,13 +17,14 @@ export function FadeControl({ upright }: { upright: boolean }): ReactElement {
   const palette = usePalette();
   const ink = fade ? 'onAccent' : 'text';
   return (
-    <View
-      style={[
-        !upright && styles.lying,
-        corners.pill,
-        { backgroundColor: fade ? palette.accent : palette.fill },
-      ]}
-    >
+    <View style={!upright && styles.lying}>
+      <View
+        style={[
+          styles.ground,
+          upright ? styles.tall : styles.wide,
+          { backgroundColor: fade ? palette.accent : palette.fill },
+        ]}
+      />
       <Touchable
         aria-label="Fade"
         accessibilityState={{ selected: fade }}
@@ -34,7 +35,7 @@ export function FadeControl({ upright }: { upright: boolean }): ReactElement {
         onPress={() => easel.tools.setState({ fade: !fade })}
         style={[styles.half, upright ? styles.top : styles.left]}
       >
-        <Icon name={fade ? 'timer' : 'timer-outline'} size={18} color={palette[ink]} />
+        <Icon name="timer-outline" size={18} color={palette[ink]} />
         <Text variant="caption" color={ink} maxFontSizeMultiplier={1.1} style={styles.word}>
           Fade
         </Text>
@@ -43,7 +44,7 @@ export function FadeControl({ upright }: { upright: boolean }): ReactElement {
         aria-label={`Fading options, ${seconds} s`}
         pressedScale={0.9}
         onPress={() => easel.showSheet('fade')}
-        style={styles.half}
+        style={[styles.half, !upright && styles.right]}
       >
         <Text variant="note" color={ink} maxFontSizeMultiplier={1.2} style={styles.seconds}>
           {seconds} s
@@ -56,8 +57,12 @@ export function FadeControl({ upright }: { upright: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   lying: { flexDirection: 'row' },
+  ground: { position: 'absolute', inset: 0, ...corners.pill },
+  wide: { marginHorizontal: 2 },
+  tall: { marginVertical: 1 },
   half: { width: TAP_TARGET, height: TAP_TARGET, alignItems: 'center', justifyContent: 'center' },
-  left: { paddingLeft: 6 },
+  left: { paddingLeft: 10 },
+  right: { paddingRight: 6 },
   top: { paddingTop: 6 },
   word: { lineHeight: 14 },
   seconds: { fontWeight: '600', fontVariant: ['tabular-nums'] },

@@ -30,6 +30,7 @@ export function ToolDock({ room, stageTools }: ToolbarProps): ReactElement {
       <View style={styles.row}>
         {stageTools}
         <FadeControl upright={false} />
+        {!stageTools && <View style={styles.gap} />}
         <HistoryButtons />
       </View>
     </GlassPanel>
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
   dock: { width: '100%', maxWidth: 440, gap: space.xs },
   longDock: { flexDirection: 'row', gap: space.md },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
+  gap: { flexGrow: 1 },
   rail: { rowGap: space.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });
