@@ -46,6 +46,17 @@ async function make(): Promise<void> {
       external: await runtimeLibraries(),
       banner: { js: BANNER },
     }),
+    build({
+      ...shared,
+      entryPoints: ['index.html', 'main.ts', 'style.css'].map(
+        (name) => `apps/companion/src/control-page/page/${name}`,
+      ),
+      outdir: join(DIST, 'control'),
+      format: 'esm',
+      target: 'es2022',
+      loader: { '.html': 'copy', '.ttf': 'file' },
+      assetNames: '[name]',
+    }),
     copyFonts(),
   ]);
   await chmod(COMPANION, 0o755);
