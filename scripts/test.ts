@@ -18,8 +18,11 @@ const exportFor = (platform: string): Promise<void> =>
     inPhone,
   );
 
+let installing: Promise<void> | undefined;
+const packages = (): Promise<void> => (installing ??= installSystemPackages(TEST_PACKAGES));
+
 const STEPS = {
-  packages: () => installSystemPackages(TEST_PACKAGES),
+  packages,
   build: () => buildCompanion().then(buildWeb),
   format: () => tool('prettier', ['--check', '.']),
   lint: () => tool('eslint', ['.', '--max-warnings', '0']),
@@ -28,7 +31,7 @@ const STEPS = {
       await runNode([scriptOf('typescript', 'tsc'), '--project', project]);
     }
   },
-  unit: () => tool('vitest', ['run', '--project', 'unit', '--maxWorkers', '1']),
+  unit: () => packages().then(() => tool('vitest', ['run', '--project', 'unit', '--maxWorkers', '1'])),
   screens: () => tool('jest', ['--runInBand'], inPhone),
   ios: () => exportFor('ios'),
   android: () => exportFor('android'),
