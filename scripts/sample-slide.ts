@@ -25,7 +25,7 @@ function write(
   font: string,
   color: string,
 ): void {
-  context.font = `${font} Inter`;
+  context.font = font;
   context.fillStyle = color;
   context.fillText(text, x, y);
 }
@@ -38,29 +38,35 @@ function box(context: SKRSContext2D, [x, y, width, height, radius]: number[], co
 }
 
 function drawSlide(): Promise<Buffer> {
-  for (const file of ['Inter_400Regular.ttf', 'Inter_700Bold.ttf']) {
-    GlobalFonts.registerFromPath(join(DIST, 'fonts', file), 'Inter');
-  }
+  GlobalFonts.registerFromPath(join(DIST, 'fonts/Inter_400Regular.ttf'), 'Inter');
+  GlobalFonts.registerFromPath(join(DIST, 'fonts/Inter_700Bold.ttf'), 'InterBold');
   const canvas = createCanvas(1920, 1080);
   const context = canvas.getContext('2d');
   box(context, [0, 0, 1920, 1080, 0], PAPER);
-  write(context, 'SAMPLE SLIDE', 140, 150, '700 26px', BLUE);
-  write(context, 'Sunlight takes its time', 140, 260, '700 96px', INK);
-  write(context, 'Minutes from the Sun to each planet', 140, 330, '400 40px', QUIET);
+  write(context, 'SAMPLE SLIDE', 140, 150, '26px InterBold', BLUE);
+  write(context, 'Sunlight takes its time', 140, 260, '96px InterBold', INK);
+  write(context, 'Minutes from the Sun to each planet', 140, 330, '40px Inter', QUIET);
   for (const [row, [planet, distance]] of Object.entries(PLANETS).entries()) {
     const minutes = (distance * 499) / 60;
     const top = 420 + row * 86;
-    write(context, planet, 140, top + 39, '400 34px', INK);
+    write(context, planet, 140, top + 39, '34px Inter', INK);
     box(context, [320, top, minutes * 9, 54, 10], planet === 'Earth' ? BLUE : '#B9C9EA');
-    write(context, minutes.toFixed(1), 340 + minutes * 9, top + 39, '700 34px', INK);
+    write(context, minutes.toFixed(1), 340 + minutes * 9, top + 39, '34px InterBold', INK);
   }
   box(context, [1080, 420, 700, 312, 28], '#EEF1F8');
-  write(context, 'Try it', 1128, 490, '700 36px', INK);
+  write(context, 'Try it', 1128, 490, '36px InterBold', INK);
   for (const [row, step] of STEPS.entries()) {
-    write(context, String(row + 1), 1128, 560 + row * 60, '700 30px', BLUE);
-    write(context, step, 1172, 560 + row * 60, '400 30px', INK);
+    write(context, String(row + 1), 1128, 560 + row * 60, '30px InterBold', BLUE);
+    write(context, step, 1172, 560 + row * 60, '30px Inter', INK);
   }
-  write(context, 'At mean distance from the Sun. This line is 12 pixels high.', 140, 990, '400 12px', QUIET);
+  write(
+    context,
+    'At mean distance from the Sun. This line is 12 pixels high.',
+    140,
+    990,
+    '12px Inter',
+    QUIET,
+  );
   return canvas.encode('png');
 }
 

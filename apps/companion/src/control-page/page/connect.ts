@@ -1,20 +1,16 @@
 import { html } from 'lit-html';
 import type { PageState } from '../page-state';
-import { act, notice, row, section, type View } from './pieces';
+import { act, row, section, type View } from './pieces';
 
 function code({ reachable, browser, qrImage, appUrl }: PageState['invitation']): View {
-  const tryHere = html`<a class="button" href=${appUrl} target="_blank" rel="noreferrer"
-    >Open the app here</a
-  >`;
-  if (!reachable) {
-    const help =
-      'Join a Wi-Fi network, and start Overmark without --host 127.0.0.1. The QR code then appears here.';
-    return html`<div class="qr">${notice('cloud-offline', 'Not on a network', help)}${tryHere}</div>`;
-  }
+  const howToScan = html`<h3>${browser ? "Scan with your phone's camera" : 'Scan in the Overmark app'}</h3>
+    <p>The phone must be on the same network as this computer.</p>`;
+  const noNetwork = html`<h3>No phone can reach this computer</h3>
+    <p>It is on no network, or Overmark was started for this computer only.</p>
+    <a class="button" href=${appUrl} target="_blank" rel="noreferrer">Open the app here</a>`;
   return html`<div class="qr">
     <img src=${qrImage} alt="QR code for pairing" width="280" height="280" />
-    <h3>${browser ? "Scan with your phone's camera" : 'Scan in the Overmark app'}</h3>
-    <p>The phone must be on the same network as this computer.</p>
+    ${reachable ? howToScan : noNetwork}
   </div>`;
 }
 

@@ -84,6 +84,7 @@ header {
 .qr p,
 .notice p {
   max-width: 340px;
+  text-wrap: balance;
   color: var(--secondary);
   font-size: 15px;
 }
@@ -93,8 +94,8 @@ header {
   margin-bottom: 8px;
   border-radius: 14px;
 }
-.qr .notice {
-  padding: 0 0 12px;
+.qr .button {
+  margin-top: 8px;
 }
 .disc {
   display: grid;
