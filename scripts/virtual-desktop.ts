@@ -96,7 +96,10 @@ async function startServer(
       ]
     : ['Xvfb', '-screen', '0', `${width}x${height}x24`];
   const shared = ['-displayfd', '3', '-auth', join(folder, 'authority'), '-nolisten', 'tcp', '-noreset'];
-  const server = spawn(program!, [...args, ...shared], { stdio: ['ignore', 'ignore', 'pipe', 'pipe'] });
+  // The server ends with this process, however that ends, and every client ends with its server.
+  const server = spawn('setpriv', ['--pdeathsig', 'TERM', program!, ...args, ...shared], {
+    stdio: ['ignore', 'ignore', 'pipe', 'pipe'],
+  });
   let log = '';
   server.stderr!.on('data', (text: Buffer) => (log = (log + text.toString()).slice(-2000)));
   const number = await new Promise<string>((resolve, reject) => {
@@ -118,9 +121,6 @@ export async function startVirtualDesktop(options: VirtualDesktopOptions = {}): 
     XDG_SESSION_TYPE: 'x11',
     WAYLAND_DISPLAY: '',
   } as const;
-  // Every client ends with its server.
-  const killServer = (): boolean => server.kill();
-  process.once('exit', killServer);
 
   const x: XSession = await connectToX({ env, cookie });
   const children: ChildProcess[] = [];
@@ -175,7 +175,6 @@ export async function startVirtualDesktop(options: VirtualDesktopOptions = {}): 
       await desktop.run('xrandr', ...[...outputs].flatMap(([each, place]) => placement(each, place)));
     },
     async stop() {
-      process.off('exit', killServer);
       x.client.terminate();
       await Promise.all(children.map(end));
       await end(server);
