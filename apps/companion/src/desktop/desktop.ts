@@ -41,6 +41,11 @@ export interface Desktop {
    * Rejects for a display that is gone, and on some systems while the screen is locked.
    */
   capture(displayId: string, rect: PixelRect, spare?: Buffer): Promise<Bitmap>;
+  /**
+   * A rough `capture` of the whole display, with one pixel for each whole square of `shrink` × `shrink`.
+   * Only for a system that makes this much more quickly than the full picture.
+   */
+  captureShrunk?(displayId: string, shrink: number, spare?: Buffer): Promise<Bitmap>;
   /** The whole display as the audience sees it. */
   captureWithOverlay(displayId: string): Promise<Bitmap>;
   /** The whole display with no overlay, which is hidden for this one capture where it must be. */

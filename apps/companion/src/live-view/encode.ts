@@ -79,25 +79,28 @@ export interface Encoding {
 export class Encoder {
   private shrunk = Buffer.alloc(0);
 
-  constructor(private readonly bitmap: Bitmap) {}
-
   /** `rect` is in the picture's pixels. */
-  async encode(rect: PixelRect, { shrink, quality, moving }: Encoding): Promise<Buffer> {
-    const { width, height, data } = this.bitmap;
+  async encode(bitmap: Bitmap, rect: PixelRect, { shrink, quality, moving }: Encoding): Promise<Buffer> {
+    const { width, height, data } = bitmap;
     // With a fourth channel, sharp's own resize takes several times as long as the encoding.
     const image =
       shrink === 1 && area(rect) > SMALL_PIXELS
         ? sharp(data, { raw: { width, height, channels: 4 } })
             .extract({ left: rect.x, top: rect.y, width: rect.width, height: rect.height })
             .removeAlpha()
-        : sharp(await this.toRgb(rect, shrink, moving || shrink <= 2 ? sampleRow : averageRow), {
+        : sharp(await this.toRgb(bitmap, rect, shrink, moving || shrink <= 2 ? sampleRow : averageRow), {
             raw: { width: rect.width, height: rect.height, channels: 3 },
           });
     return image.jpeg({ quality, optimiseCoding: moving }).toBuffer();
   }
 
-  private async toRgb(rect: PixelRect, shrink: number, fillRow: typeof averageRow): Promise<Buffer> {
-    const { width, data } = this.bitmap;
+  private async toRgb(
+    bitmap: Bitmap,
+    rect: PixelRect,
+    shrink: number,
+    fillRow: typeof averageRow,
+  ): Promise<Buffer> {
+    const { width, data } = bitmap;
     const source = new DataView(data.buffer, data.byteOffset, data.length);
     const rowBytes = rect.width * 3;
     if (this.shrunk.length < rowBytes * rect.height)

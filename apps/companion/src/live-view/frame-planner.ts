@@ -20,7 +20,7 @@ const MOVING_BYTES_PER_PIXEL = 22_000 / (960 * 540);
 
 /** Decides what to send the phone, which holds one base picture and one patch for all changes since. */
 export class FramePlanner {
-  private base: { shrink: number; soft: boolean; at: number } | null = null;
+  private base: { shrink: number; moving: boolean; soft: boolean; at: number } | null = null;
   private patch: { rect: PixelRect; soft: boolean } | null = null;
   private changedAt = -Infinity;
   private movingQuality = 40;
@@ -63,6 +63,30 @@ export class FramePlanner {
     return { kind: 'patch', rect, ...encoding };
   }
 
+  /** If a large change here would continue a motion, how far it would be shrunk; else 1. */
+  shrinkOfMotion(suspect: PixelRect, noticedAt: number): number {
+    const continues =
+      this.base?.moving && noticedAt - this.changedAt < MOTION_GAP_MS && this.isLarge(suspect);
+    return continues ? this.shrinks.moving : 1;
+  }
+
+  /** For motion that the system has shrunk. It is rough at any quality, so a sharp base always follows. */
+  roughBase(shrink: number, now: number): Plan {
+    this.base = { shrink, moving: true, soft: true, at: now };
+    this.patch = null;
+    this.changedAt = now;
+    return { kind: 'base', rect: wholeDisplay(this.display), ...this.encoding(true, shrink) };
+  }
+
+  isLarge(rect: PixelRect): boolean {
+    return area(rect) > area(wholeDisplay(this.display)) * LARGEST_PATCH_SHARE;
+  }
+
+  /** The phone's picture can no longer be patched, so the next frame is a sharp base. */
+  startOver(): void {
+    this.base = null;
+  }
+
   /** Steers the quality of motion towards its share of the link. */
   sent({ moving }: Plan, bytes: number): void {
     if (moving)
@@ -77,10 +101,6 @@ export class FramePlanner {
     return (area(wholeDisplay(this.display)) / this.shrinks.moving ** 2) * MOVING_BYTES_PER_PIXEL;
   }
 
-  private isLarge(rect: PixelRect): boolean {
-    return area(rect) > area(wholeDisplay(this.display)) * LARGEST_PATCH_SHARE;
-  }
-
   private encoding(moving: boolean, shrink: number): Encoding {
     return { shrink, quality: moving ? Math.round(this.movingQuality) : SHARP_QUALITY, moving };
   }
@@ -88,7 +108,7 @@ export class FramePlanner {
   private newBase(moving: boolean, now: number): Plan {
     const encoding = this.encoding(moving, moving ? this.shrinks.moving : this.shrinks.still);
     const soft = encoding.quality < SHARP_QUALITY || encoding.shrink > this.shrinks.still;
-    this.base = { shrink: encoding.shrink, soft, at: now };
+    this.base = { shrink: encoding.shrink, moving, soft, at: now };
     this.patch = null;
     return { kind: 'base', rect: wholeDisplay(this.display), ...encoding };
   }

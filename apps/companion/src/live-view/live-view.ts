@@ -2,9 +2,9 @@ import { canCapture, type Display } from '@overmark/core/protocol/computer-state
 import type { Host } from '@overmark/core/session/host/host';
 import type { Presenter } from '@overmark/core/session/host/presenter';
 import type { Clock } from '@overmark/core/time/clock';
-import type { Bitmap, Desktop } from '../desktop/desktop';
+import type { Bitmap } from '../desktop/desktop';
 import type { Overlay } from '../overlay/overlay';
-import { Stream } from './stream';
+import { Stream, type StreamOptions } from './stream';
 
 /** So a slow link lowers the frame rate, and never builds up delay. */
 const MOST_UNSHOWN_FRAMES = 2;
@@ -19,7 +19,7 @@ export class LiveView {
   private closed = false;
 
   constructor(
-    private readonly desktop: Pick<Desktop, 'capture' | 'watch'>,
+    private readonly desktop: StreamOptions['desktop'],
     private readonly host: Pick<Host, 'scene' | 'state'>,
     private readonly overlay: Pick<Overlay, 'events' | 'still' | 'flush'>,
     private readonly clock: Clock,

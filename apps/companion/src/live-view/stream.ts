@@ -5,11 +5,11 @@ import type { FrameHeader } from '@overmark/core/protocol/messages';
 import { Alarm, type Clock } from '@overmark/core/time/clock';
 import type { Bitmap, Desktop } from '../desktop/desktop';
 import { blocksAround, Encoder, pictureSize } from './encode';
-import { FramePlanner } from './frame-planner';
+import { FramePlanner, type Plan } from './frame-planner';
 import { absorb } from './mirror';
 
 export interface StreamOptions {
-  readonly desktop: Pick<Desktop, 'capture' | 'watch'>;
+  readonly desktop: Pick<Desktop, 'capture' | 'captureShrunk' | 'watch'>;
   readonly clock: Clock;
   readonly display: Display;
   /** Sent in place of the screen, and never changed. */
@@ -31,13 +31,15 @@ const ONE_PIXEL: PixelRect = { x: 0, y: 0, width: 1, height: 1 };
 export class Stream {
   private readonly mirror: Bitmap;
   private readonly spare: Buffer;
-  private readonly encoder: Encoder;
+  private readonly encoder = new Encoder();
   private readonly planner: FramePlanner;
   private readonly alarm: Alarm;
   private readonly stopWatching: () => void;
   private suspect: { rect: PixelRect; since: number } | null = null;
   /** What is in the mirror and not yet on the phone. */
   private changed: PixelRect | null = null;
+  /** The last picture of motion, while it stands in for the mirror. */
+  private motion: Bitmap | null = null;
   private paintedIsNews = false;
   private nextFrameAt = -Infinity;
   private state: 'idle' | 'busy' | 'closed' = 'idle';
@@ -47,7 +49,6 @@ export class Stream {
     const bytes = still ? 0 : display.widthPx * display.heightPx * 4;
     this.mirror = still ?? { width: display.widthPx, height: display.heightPx, data: Buffer.alloc(bytes) };
     this.spare = Buffer.allocUnsafeSlow(Math.min(bytes, BAND_PIXELS * 4));
-    this.encoder = new Encoder(this.mirror);
     this.planner = new FramePlanner({ widthPx: this.mirror.width, heightPx: this.mirror.height });
     this.alarm = new Alarm(clock, () => this.proceed());
     this.stopWatching = still ? () => {} : desktop.watch(display.id, (rect) => this.look(rect));
@@ -107,33 +108,66 @@ export class Stream {
     }
   }
 
-  private async sendFrame(): Promise<void> {
-    const { clock, display, still, lastPainted } = this.options;
-    const began = clock.now();
-    const painted = lastPainted?.() ?? null;
-    const { suspect } = this;
+  /** Null if little has changed. Motion that the system shrinks for us passes the mirror by. */
+  private async captureMotion(shrink: number): Promise<Bitmap | null> {
+    const { desktop, display } = this.options;
+    const { widthPx: width, heightPx: height } = pictureSize(this.mirror, shrink);
+    if (this.motion?.width !== width) this.motion = { width, height, data: Buffer.alloc(width * height * 4) };
+    const capture = await desktop.captureShrunk!(
+      display.id,
+      shrink,
+      this.spare.length >= this.motion.data.length ? this.spare : undefined,
+    );
+    const changed = await absorb(this.motion, { x: 0, y: 0, width, height }, capture);
+    return changed &&
+      this.planner.isLarge({ ...changed, width: changed.width * shrink, height: changed.height * shrink })
+      ? this.motion
+      : null;
+  }
+
+  /** Brings our copy of the screen up to date, and says what to send and from which picture. */
+  private async prepare(began: number): Promise<{ plan: Plan | null; shrunk?: Bitmap }> {
+    const { desktop, display, lastPainted } = this.options;
+    const { suspect, planner } = this;
+    const [whole, noticedAt] = [wholeDisplay(display), suspect?.since ?? began];
     this.suspect = null;
     if (this.paintedIsNews) this.changed ??= ONE_PIXEL;
     this.paintedIsNews = false;
-    if (suspect || lastPainted) {
-      // Ink that was painted just now may not have been reported yet, and the frame will claim to show it.
-      const rect = lastPainted ? wholeDisplay(display) : suspect!.rect;
-      try {
-        await this.refreshMirror(rect);
-      } catch {
-        // The screen is locked, or the display is going.
-        this.nextFrameAt = clock.now() + RETRY_MS;
-        return this.look(rect);
-      }
-    }
 
+    const shrink = suspect && desktop.captureShrunk ? planner.shrinkOfMotion(suspect.rect, noticedAt) : 1;
+    const shrunk = shrink > 1 && (await this.captureMotion(shrink));
+    if (shrunk) return { plan: planner.roughBase(shrink, began), shrunk };
+    if (this.motion) {
+      // The mirror has fallen behind, so small changes wait for the sharp picture that ends the motion.
+      if (began < planner.dueAt) return { plan: null };
+      planner.startOver();
+    }
+    // Ink that was painted just now may not have been reported yet, and the frame will claim to show it.
+    const rect = this.motion || lastPainted ? whole : suspect?.rect;
+    if (rect) await this.refreshMirror(rect);
     const { changed } = this;
-    this.changed = null;
-    const plan = this.planner.next(changed, suspect?.since ?? began, began);
+    [this.changed, this.motion] = [null, null];
+    return { plan: planner.next(changed, noticedAt, began) };
+  }
+
+  private async sendFrame(): Promise<void> {
+    const { clock, display, still, lastPainted } = this.options;
+    const painted = lastPainted?.() ?? null;
+    const prepared = await this.prepare(clock.now()).catch(() => null);
+    if (!prepared) {
+      // The screen is locked, or the display is going.
+      this.nextFrameAt = clock.now() + RETRY_MS;
+      return this.look(wholeDisplay(display));
+    }
+    const { plan, shrunk } = prepared;
     if (!plan) return;
-    const size = pictureSize(this.mirror, plan.shrink);
-    const rect = blocksAround(plan.rect, size, plan.shrink);
-    const jpeg = await this.encoder.encode(rect, plan);
+    const size = shrunk ? pictureSize(shrunk, 1) : pictureSize(this.mirror, plan.shrink);
+    const rect = blocksAround(plan.rect, size, shrunk ? 1 : plan.shrink);
+    const jpeg = await this.encoder.encode(
+      shrunk ?? this.mirror,
+      rect,
+      shrunk ? { ...plan, shrink: 1 } : plan,
+    );
     this.planner.sent(plan, jpeg.length);
     if (this.state === 'closed') return;
     this.options.send(

@@ -1,8 +1,8 @@
 import { readSync } from 'node:fs';
-import { area } from '@overmark/core/geometry/rects';
 import type { PixelRect } from '@overmark/core/geometry/spaces';
 import type { Bitmap } from '../desktop';
-import { COLOUR_PLANES, Z_PIXMAP, type Connection } from './connection';
+import { COLOUR_PLANES, NONE, PICTURE_OP, Z_PIXMAP, type Connection } from './connection';
+import { ScratchPicture } from './scratch-picture';
 import { shareMemory, type SharedMemory } from './shared-memory';
 import type { Painter } from './window-stack';
 
@@ -14,29 +14,35 @@ const LANES = 2;
 
 /** Brings pixels from the server, a strip at a time. */
 export class PixelReader {
-  private canvas = { pixmap: 0, picture: 0, width: 0, height: 0 };
+  private readonly result: ScratchPicture;
+  private readonly fullSize: ScratchPicture;
   /** A strip's place in shared memory is free again once its promise has settled. */
   private readonly lanes: Promise<unknown>[] = Array.from({ length: LANES }, () => Promise.resolve());
 
   private constructor(
     private readonly connection: Connection,
     private readonly memory: SharedMemory | null,
-  ) {}
+  ) {
+    this.result = new ScratchPicture(connection);
+    this.fullSize = new ScratchPicture(connection);
+  }
 
   static async open(connection: Connection): Promise<PixelReader> {
     return new PixelReader(connection, await shareMemory(connection, STRIP_BYTES * LANES));
   }
 
-  async read(paint: Painter, rect: PixelRect, spare?: Buffer): Promise<Bitmap> {
-    const { width, height } = rect;
-    const data = spare?.subarray(0, area(rect) * 4) ?? Buffer.allocUnsafe(area(rect) * 4);
-    const rows = Math.floor(STRIP_PIXELS / width);
+  async read(paint: Painter, rect: PixelRect, spare?: Buffer, shrink = 1): Promise<Bitmap> {
+    const [width, height] = [Math.floor(rect.width / shrink), Math.floor(rect.height / shrink)];
+    const data = spare?.subarray(0, width * height * 4) ?? Buffer.allocUnsafe(width * height * 4);
+    const paintStrip: Painter =
+      shrink === 1 ? paint : (target, strip) => this.paintShrunk(paint, target, strip, shrink);
+    const rows = Math.floor(STRIP_PIXELS / rect.width);
     const strips = Array.from({ length: Math.ceil(height / rows) }, (_, index) => {
       const top = index * rows;
-      const strip = { ...rect, y: rect.y + top, height: Math.min(rows, height - top) };
+      const strip = { x: rect.x, y: rect.y + top * shrink, width, height: Math.min(rows, height - top) };
       const into = data.subarray(top * width * 4, (top + strip.height) * width * 4);
       const lane = index % LANES;
-      const done = this.lanes[lane]!.then(() => this.readStrip(paint, strip, lane * STRIP_BYTES, into));
+      const done = this.lanes[lane]!.then(() => this.readStrip(paintStrip, strip, lane * STRIP_BYTES, into));
       this.lanes[lane] = done.catch(() => {});
       return done;
     });
@@ -51,7 +57,7 @@ export class PixelReader {
   private async readStrip(paint: Painter, strip: PixelRect, offset: number, into: Buffer): Promise<void> {
     const { connection, memory } = this;
     const { width, height } = strip;
-    const { pixmap, picture } = this.canvasFor(strip);
+    const { pixmap, picture } = this.result.makeRoom(width, height);
     paint(picture, strip);
     // The server gives BGRX. Set one byte late that is XBGR, which a native swap turns into RGBX.
     if (memory) {
@@ -80,19 +86,13 @@ export class PixelReader {
     into.swap32();
   }
 
-  private canvasFor(strip: PixelRect): { pixmap: number; picture: number } {
-    const { client, root, extensions } = this.connection;
-    const old = this.canvas;
-    if (strip.width <= old.width && strip.height <= old.height) return old;
-    if (old.pixmap) {
-      extensions.render.FreePicture(old.picture);
-      client.FreePixmap(old.pixmap);
-    }
-    const [width, height] = [Math.max(strip.width, old.width), Math.max(strip.height, old.height)];
-    const [pixmap, picture] = [client.AllocID(), client.AllocID()];
-    client.CreatePixmap(pixmap, root, 24, width, height);
-    extensions.render.CreatePicture(picture, pixmap, extensions.render.rgb24);
-    this.canvas = { pixmap, picture, width, height };
-    return this.canvas;
+  private paintShrunk(paint: Painter, target: number, strip: PixelRect, shrink: number): void {
+    const { render } = this.connection.extensions;
+    const source = { ...strip, width: strip.width * shrink, height: strip.height * shrink };
+    const { picture } = this.fullSize.makeRoom(source.width, source.height);
+    paint(picture, source);
+    render.SetPictureTransform(picture, [shrink, 0, 0, 0, shrink, 0, 0, 0, 1]);
+    render.SetPictureFilter(picture, 'bilinear');
+    render.Composite(PICTURE_OP.source, picture, NONE, target, 0, 0, 0, 0, 0, 0, strip.width, strip.height);
   }
 }

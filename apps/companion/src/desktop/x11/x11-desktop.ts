@@ -87,6 +87,11 @@ class X11Desktop implements Desktop {
     return this.read(displayId, await this.stack.painter(), rect, spare);
   }
 
+  async captureShrunk(displayId: string, shrink: number, spare?: Buffer): Promise<Bitmap> {
+    if (!this.layout.composited) await this.inkShown();
+    return this.read(displayId, await this.stack.painter(), undefined, spare, shrink);
+  }
+
   async captureWithOverlay(displayId: string): Promise<Bitmap> {
     await this.inkShown();
     return this.read(displayId, this.stack.paintScreen);
@@ -168,13 +173,24 @@ class X11Desktop implements Desktop {
     stop();
   }
 
-  private read(displayId: string, paint: Painter, part?: PixelRect, spare?: Buffer): Promise<Bitmap> {
+  private read(
+    displayId: string,
+    paint: Painter,
+    part?: PixelRect,
+    spare?: Buffer,
+    shrink = 1,
+  ): Promise<Bitmap> {
     // XWayland would answer with a black picture.
     if (this.wayland) throw new UserError(NO_CAPTURE_ON_WAYLAND);
     const placed = this.find(displayId);
     if (!placed || (part && !fits(part, placed.rect))) throw new Error('That part of the display is gone.');
     const rect = part ?? wholeDisplay(placed.display);
-    return this.reader.read(paint, { ...rect, x: placed.rect.x + rect.x, y: placed.rect.y + rect.y }, spare);
+    return this.reader.read(
+      paint,
+      { ...rect, x: placed.rect.x + rect.x, y: placed.rect.y + rect.y },
+      spare,
+      shrink,
+    );
   }
 }
 

@@ -170,6 +170,8 @@ declare module 'x11' {
       findVisualFormat(visual: number): number | undefined;
       CreatePicture(id: number, drawable: number, format: number, values?: Values): void;
       FillRectangles(operator: number, picture: number, colour: number[], rectangles: number[]): void;
+      SetPictureTransform(picture: number, matrix: number[]): void;
+      SetPictureFilter(picture: number, name: string): void;
       Composite: Request;
       FreePicture: Request;
     };
