@@ -57,6 +57,12 @@ async function make(): Promise<void> {
       loader: { '.html': 'copy', '.ttf': 'file' },
       assetNames: '[name]',
     }),
+    build({
+      ...shared,
+      entryPoints: ['apps/extension/src/background.ts', 'apps/extension/src/page.ts'],
+      outdir: join(DIST, 'extension'),
+    }),
+    cp(join(ROOT, 'apps/extension/manifest.json'), join(DIST, 'extension/manifest.json')),
     copyFonts(),
   ]);
   await chmod(COMPANION, 0o755);
