@@ -10,7 +10,8 @@ const PROPERTIES = 'org.freedesktop.DBus.Properties';
 const OBJECT_MANAGER = 'org.freedesktop.DBus.ObjectManager';
 
 export async function startBluez(busAddress: string, adapter: 'none' | 'off' | 'on') {
-  const bus = sessionBus({ busAddress });
+  // The bus runs in a user namespace, where this process has another user id than the one that it would claim.
+  const bus = sessionBus({ busAddress, authMethods: ['ANONYMOUS'] });
   const air = { mtu: 23, largestValue: 0 };
   const [up, down] = [throttle(), throttle()];
   const paths = new Map<string, string>();
