@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -9,7 +10,7 @@ import { startVirtualDesktop, type VirtualDesktop } from '../scripts/virtual-des
 import { launchBrowser } from './support/browser';
 import { Client, connectClient, PEN } from './support/client';
 import { startCompanion, type Companion } from './support/companion';
-import { openScreen, type Screen } from './support/screen';
+import { openScreen, Picture, type Screen } from './support/screen';
 
 const SLOW = { timeout: 30_000 };
 let desktop: VirtualDesktop, screen: Screen, companion: Companion, browser: Browser, page: Page;
@@ -109,6 +110,41 @@ test("the QR code holds the pairing link, and the app's address once browsers ar
   await page.getByRole('switch', { name: "Use a phone's browser" }).click();
   await page.getByRole('switch', { checked: true }).waitFor();
   expect(await scan()).toBe(companion.appUrl);
+});
+
+test('the library shows what was saved, names a damaged item, and opens, downloads and deletes', async () => {
+  const name = "<b>../図 100% (it's) 🎉";
+  const phone = await connectClient(companion);
+  phone.draw([
+    [0.2, 0.5],
+    [0.8, 0.5],
+  ]);
+  expect(await phone.session.save(name, 'project')).toEqual({ ok: true });
+  writeFileSync(join(companion.dataDir, 'library/Cut short.png'), 'no picture');
+  expect(await phone.session.save('Sketch', 'drawing')).toEqual({ ok: true });
+  const library = page.getByRole('region', { name: 'Library' });
+  const thumbnails = () =>
+    library
+      .locator('img')
+      .evaluateAll((all: HTMLImageElement[]) => all.map((image) => image.naturalWidth > 0));
+  await expect.poll(thumbnails, SLOW).toEqual([true, true]);
+  expect(await library.locator('.saved', { hasText: 'Cut short' }).innerText()).toMatch(/damaged/);
+
+  await button('Clear screen').click();
+  await expect.poll(ink, SLOW).toBeNull();
+  await button(`Open ${name}`).click();
+  await expect.poll(ink, SLOW).not.toBeNull();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    library.getByLabel('Download Sketch').click(),
+  ]);
+  expect(download.suggestedFilename()).toMatch(/^Sketch.*\.png$/);
+  expect((await Picture.decode(readFileSync(await download.path()))).find(PEN.color)).not.toBeNull();
+  await button(`Delete ${name}`).click();
+  await expect.poll(thumbnails, SLOW).toEqual([true]);
+  phone.close();
+  await button('Clear screen').click();
+  await expect.poll(ink, SLOW).toBeNull();
 });
 
 test('it answers only with the secret, its own Host and its own Origin', async () => {

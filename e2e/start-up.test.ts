@@ -123,6 +123,34 @@ test('in a terminal it prints a QR code, keeps a name from steering it, and outl
   await once(child, 'exit');
 });
 
+test('a first start opens the control page, at an address that works only once', async () => {
+  const home = newFolder();
+  const [BROWSER, opened] = [join(home, 'browser'), join(home, 'opened')];
+  writeFileSync(BROWSER, `#!/bin/sh\nprintf %s "$1" > '${opened}'`, { mode: 0o700 });
+  writeFileSync(opened, '');
+  // With no desktop's settings to be found, xdg-open turns to BROWSER.
+  const env = {
+    ...desktop.env,
+    PATH: process.env.PATH,
+    BROWSER,
+    HOME: home,
+    XDG_DATA_DIRS: home,
+    XDG_CONFIG_DIRS: home,
+  };
+  const child = spawn(
+    process.execPath,
+    command().filter((arg) => arg !== '--no-open'),
+    { env },
+  );
+  onTestFinished(() => void child.kill());
+  await expect.poll(() => readFileSync(opened, 'utf8'), SLOW).toContain('http://127.0.0.1:');
+  const url = readFileSync(opened, 'utf8');
+  expect(await (await fetch(url)).text()).toContain('<title>Overmark</title>');
+  expect((await fetch(url)).status).toBe(403);
+  child.kill();
+  await once(child, 'exit');
+});
+
 test('it ends with a sentence when its X server does', async () => {
   const doomed = await startVirtualDesktop(SMALL);
   const stranded = await startCompanion({ desktop: doomed, dataDir: newFolder() });

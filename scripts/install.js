@@ -31,7 +31,7 @@ if (major < 20 || (major === 20 && minor < 19)) {
 }
 
 if (!isInstalled()) {
-  console.error('Installing libraries, which takes a minute or two the first time…');
+  console.error('Installing libraries, which takes a few minutes the first time…');
   // Every native library comes prebuilt, and the build that `prepare` would run follows anyway.
   const flags = ['--include=dev', '--ignore-scripts', '--no-audit', '--no-fund', '--loglevel=error'];
   // npm names its own script in npm_execpath; on Windows, `npm` itself could only be run through a shell.

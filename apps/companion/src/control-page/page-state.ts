@@ -1,18 +1,9 @@
 import type { Transport } from '@overmark/core/protocol/link';
-import type { SaveType } from '@overmark/core/protocol/messages';
 import type { ApprovalRequest, Device } from '@overmark/core/session/host/gate';
 import type { AllowedDevice } from '../devices/device-store';
 import type { InvitationState } from '../invitation';
+import type { LibraryItem } from '../library/library';
 import type { TransportStatus } from '../links/transports';
-
-export interface SavedItem {
-  readonly id: string;
-  readonly name: string;
-  readonly type: SaveType;
-  readonly savedAt: string;
-  /** Why it cannot be opened, as a sentence. */
-  readonly problem: string | null;
-}
 
 /** Everything that the control page shows. It is sent whole after each change. */
 export interface PageState {
@@ -25,6 +16,6 @@ export interface PageState {
   /** Why the phone cannot see this screen, as a sentence. */
   readonly liveViewProblem: string | null;
   readonly transports: readonly TransportStatus[];
-  readonly library?: { readonly items: readonly SavedItem[]; readonly problem: string | null };
-  readonly extension?: { readonly folder: string; readonly connected: boolean };
+  readonly library: { readonly items: readonly LibraryItem[]; readonly problem: string | null };
+  readonly extension: { readonly folder: string; readonly connected: boolean };
 }

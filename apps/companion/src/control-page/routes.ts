@@ -4,7 +4,6 @@ import type { Answer } from '@overmark/core/session/host/gate';
 import type { Host } from '@overmark/core/session/host/host';
 import type { Companion } from '../companion';
 import { UserError } from '../user-error';
-import type { Sources } from './sources';
 import { StateFeed } from './state-feed';
 
 /** `request` is the method, a space, and the path after the secret. */
@@ -52,7 +51,7 @@ function dispatch<Result>(table: [RegExp, Handler<Result>][], request: string): 
 /** What the control page can read and do. */
 export async function createRoutes(companion: Companion, answer: Host['answer']): Promise<Route> {
   const { host, devices, invitation } = companion;
-  const parts: Sources = await companion.parts();
+  const parts = await companion.parts();
   const { library } = parts;
   const feed = new StateFeed(companion, parts);
 
@@ -66,7 +65,7 @@ export async function createRoutes(companion: Companion, answer: Host['answer'])
   }
 
   async function thumbnail(id: string): Promise<Content | null> {
-    const data = await library?.thumbnail(id);
+    const data = await library.thumbnail(id);
     return data ? { contentType: 'image/jpeg', data } : null;
   }
 
@@ -77,7 +76,7 @@ export async function createRoutes(companion: Companion, answer: Host['answer'])
       /^GET state$/,
       async () => ({ contentType: 'application/json', data: JSON.stringify(await feed.refresh()) }),
     ],
-    [/^GET library\/([^/]+)$/, (id) => library?.download(id) ?? null],
+    [/^GET library\/([^/]+)$/, (id) => library.download(id)],
     [/^GET library\/([^/]+)\/thumbnail$/, thumbnail],
   ];
 
@@ -86,8 +85,8 @@ export async function createRoutes(companion: Companion, answer: Host['answer'])
     [/^DELETE devices\/([^/]+)$/, revoke],
     [/^POST clear$/, () => host.clearScreen()],
     [/^POST browser\/(on|off)$/, (choice) => invitation.allowBrowsers(choice === 'on')],
-    [/^POST library\/([^/]+)\/open$/, (id) => library?.open(id)],
-    [/^DELETE library\/([^/]+)$/, (id) => library?.remove(id)],
+    [/^POST library\/([^/]+)\/open$/, (id) => library.open(id)],
+    [/^DELETE library\/([^/]+)$/, (id) => library.remove(id)],
   ];
 
   return async (request, response) => {

@@ -2,8 +2,8 @@ import type { ServerResponse } from 'node:http';
 import { canCapture, type Permissions } from '@overmark/core/protocol/computer-state';
 import QRCode from 'qrcode';
 import type { Companion } from '../companion';
+import type { Parts } from '../parts';
 import type { PageState } from './page-state';
-import type { Sources } from './sources';
 
 const NO_PERMISSION =
   'Allow screen recording for the app that runs Overmark, in System Settings > Privacy & Security, and then start Overmark again.';
@@ -24,7 +24,7 @@ export class StateFeed {
 
   constructor(
     private readonly companion: Companion,
-    private readonly parts: Sources,
+    private readonly parts: Parts,
   ) {
     const publish = (): void => this.publish();
     // The host's state also changes with every move of a spotlight, which the page does not show.
@@ -34,8 +34,8 @@ export class StateFeed {
     companion.invitation.state.subscribe(publish);
     companion.devices.allowed.subscribe(publish);
     parts.transports.status.subscribe(publish);
-    parts.slides?.events.on('change', publish);
-    parts.library?.events.on('change', () => {
+    parts.slides.events.on('change', publish);
+    parts.library.events.on('change', () => {
       this.saved = undefined;
       publish();
     });
@@ -65,7 +65,7 @@ export class StateFeed {
   private async describe(): Promise<PageState> {
     const { name, host, devices, invitation } = this.companion;
     const { library, slides, transports } = this.parts;
-    const saved = await (this.saved ??= library?.list().then(
+    const saved = await (this.saved ??= library.list().then(
       (items) => ({ items, problem: null }),
       (error: Error) => ({ items: [], problem: error.message }),
     ));
@@ -81,7 +81,7 @@ export class StateFeed {
       liveViewProblem: liveViewProblem(permissions),
       transports: Object.values(transports.status.getState()),
       library: saved,
-      extension: slides && { folder: slides.extensionFolder, connected: slides.extensionConnected },
+      extension: { folder: slides.extensionFolder, connected: slides.extensionConnected },
     };
   }
 }

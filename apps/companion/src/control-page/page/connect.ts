@@ -44,7 +44,7 @@ export const transportsView = ({ transports }: PageState): View =>
     ),
   );
 
-export function extensionView({ connected, folder }: NonNullable<PageState['extension']>): View {
+export function extensionView({ connected, folder }: PageState['extension']): View {
   const status = row({
     icon: 'extension-puzzle',
     colour: connected ? 'green' : 'grey',

@@ -1,9 +1,10 @@
 import { html } from 'lit-html';
 import { repeat } from 'lit-html/directives/repeat.js';
-import type { PageState, SavedItem } from '../page-state';
+import type { LibraryItem } from '../../library/library';
+import type { PageState } from '../page-state';
 import { act, formatTime, icon, notice, section, type View } from './pieces';
 
-function item({ id, name, type, savedAt, problem }: SavedItem): View {
+function item({ id, name, type, savedAt, problem }: LibraryItem): View {
   const path = `library/${encodeURIComponent(id)}`;
   const putOnScreen = (): unknown =>
     confirm(`Open “${name}”? It replaces the marks that are on the screen.`) &&
@@ -34,7 +35,7 @@ function item({ id, name, type, savedAt, problem }: SavedItem): View {
   </div>`;
 }
 
-export function libraryView({ items, problem }: NonNullable<PageState['library']>): View {
+export function libraryView({ items, problem }: PageState['library']): View {
   if (items.length > 0)
     return section(
       'Library',

@@ -27,10 +27,7 @@ function page(state: PageState): View {
     ${liveViewProblem && html`<p class="banner">${icon('eye-off')} Live view is unavailable. ${liveViewProblem}</p>`}
     <div class="columns">
       <div>${connectView(state)} ${transportsView(state)}</div>
-      <div>
-        ${devicesView(state)} ${state.library && libraryView(state.library)}
-        ${state.extension && extensionView(state.extension)}
-      </div>
+      <div>${devicesView(state)} ${libraryView(state.library)} ${extensionView(state.extension)}</div>
     </div>`;
 }
 
