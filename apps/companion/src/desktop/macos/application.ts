@@ -68,11 +68,13 @@ export function pumpEvents(): void {
 
 function holdActivity(options: bigint, reason: string): () => void {
   const info = (): Id => processInfo(classNamed('NSProcessInfo'));
-  const token = withPool(() => retain(beginActivity(info(), options, toNSString(reason))));
+  let token: Id | null = withPool(() => retain(beginActivity(info(), options, toNSString(reason))));
   return () =>
     withPool(() => {
+      if (!token) return;
       endActivity(info(), token);
       release(token);
+      token = null;
     });
 }
 
