@@ -130,6 +130,8 @@ describe.runIf(wineCanRun)('the packed companion under Wine', () => {
     const stripe = async () => (await screen.pixel(41, 140))[0];
     const beside = async () => (await screen.pixel(50, 140))[0];
     await expect.poll(async () => (await stripe()) < 150 && (await beside()) > 0x20 + 8, soon).toBe(true);
+    // The spotlight starts as dim, of which nothing may remain.
+    await expect.poll(async () => (await onComputer()).find('#000000', { tolerance: 60 }), soon).toBeNull();
     expect((await onComputer()).find(GREEN, { tolerance: 0 })?.pixels).toBe(80 * 60);
     await app.page.getByText(/paused/i).waitFor();
     await chip('Done');
