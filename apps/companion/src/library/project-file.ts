@@ -10,7 +10,7 @@ export const MAX_PROJECT_BYTES = 256 * 1024 * 1024;
 const FORMAT = 'overmark-project';
 const VERSION = 1;
 
-export const labelSchema = z.object({ name: nameSchema, savedAt: z.iso.datetime() });
+export const labelSchema = z.object({ name: nameSchema, savedAt: z.iso.datetime({ offset: true }) });
 export type Label = z.infer<typeof labelSchema>;
 
 const kindSchema = z.object({ format: z.literal(FORMAT), version: z.int().check(z.gte(1)) });

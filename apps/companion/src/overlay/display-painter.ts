@@ -13,6 +13,9 @@ const SHARPENING_MS = { moving: 8, resting: 100 };
 /** The same for the rectangles under the pen. */
 const INK_SHARPENING_MS = 2;
 
+/** Finer than a tile, so that little more than a shape's outline is sent to the screen. */
+const DAMAGE_CELL_PX = 64;
+
 const scratch = new Scratch();
 
 /**
@@ -36,8 +39,8 @@ export class DisplayPainter {
     const { translucent } = around.desktop.permissions();
     this.marks = new Marks(display, (mark) => (translucent ? around.scene.opacityOf(mark.id) : 1));
     this.stagehand = new Stagehand(display, around);
-    this.underPen = new Region(Grid.over(display));
-    this.nextFrame = new Region(Grid.over(display));
+    this.underPen = new Region(new Grid(display, DAMAGE_CELL_PX));
+    this.nextFrame = new Region(new Grid(display, DAMAGE_CELL_PX));
   }
 
   get hasWork(): boolean {

@@ -15,8 +15,8 @@ export interface Still {
 
 /** The longest that ink should wait behind other painting. */
 const SLICE_MS = 1;
-/** Timers run a little late, so this gives at least 60 frames a second. */
-const EXIT_FRAME_MS = 14;
+/** Timers run late on a busy computer, so this gives at least 60 frames a second. */
+const EXIT_FRAME_MS = 11;
 
 /** Keeps every display's overlay showing the host's scene and stage. */
 export class Overlay {
@@ -101,11 +101,17 @@ export class Overlay {
       const image = scene.get(id);
       if (image) painterOf(image)?.put(image);
     });
-    scene.on('exiting', (ids) => {
-      if (!this.desktop.permissions().translucent) return;
-      if (this.exiting.size === 0) this.nextExitFrame.set(EXIT_FRAME_MS);
-      for (const id of ids) this.exiting.add(id);
-    });
+    // A mark may be given so little time that it is painted in mid-exit before the scene says so.
+    const fainter = (id: string): boolean => scene.opacityOf(id) < 1;
+    scene.on('put', ({ id }) => this.followExits([id].filter(fainter)));
+    scene.on('timed', (ids) => this.followExits(ids.filter(fainter)));
+    scene.on('exiting', (ids) => this.followExits(ids));
+  }
+
+  private followExits(ids: readonly string[]): void {
+    if (ids.length === 0 || !this.desktop.permissions().translucent) return;
+    if (this.exiting.size === 0) this.nextExitFrame.set(EXIT_FRAME_MS);
+    for (const id of ids) this.exiting.add(id);
   }
 
   /** A mark that was given more time in mid-exit is painted once more, whole again. */

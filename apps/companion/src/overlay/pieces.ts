@@ -8,6 +8,14 @@ import { visitPathBoxes } from './path-boxes';
 import { Region, type Grid } from './region';
 import type { Piece } from './tile';
 
+let lastPath = { d: '', path: new Path2D() };
+
+/** A shape is drawn in one tile after another, and need be parsed only once for them all. */
+function pathOf(d: string): Path2D {
+  if (lastPath.d !== d) lastPath = { d, path: new Path2D(d) };
+  return lastPath.path;
+}
+
 export function chunkPiece(stroke: Stroke, index: number, size: DisplaySize, grid: Grid): Piece {
   const { paths } = inkChunk(stroke, index, size);
   const region = new Region(grid);
@@ -20,7 +28,7 @@ export function chunkPiece(stroke: Stroke, index: number, size: DisplaySize, gri
       context.strokeStyle = stroke.color;
       for (const { d, width } of paths) {
         context.lineWidth = width;
-        context.stroke(new Path2D(d));
+        context.stroke(pathOf(d));
       }
     },
   };

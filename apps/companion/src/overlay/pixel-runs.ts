@@ -1,3 +1,4 @@
+import type { PixelRect } from '@overmark/core/geometry/spaces';
 import { OPAQUE, over, scalePixel, type Surface } from './surface';
 
 /**
@@ -6,19 +7,22 @@ import { OPAQUE, over, scalePixel, type Surface } from './surface';
  */
 export type PixelRuns = Int32Array;
 
-export const MAX_TILE_PX = 128;
+export const TILE_PX = 128;
 
-const packing = new Int32Array(2 * MAX_TILE_PX * MAX_TILE_PX);
+const packing = new Int32Array(2 * TILE_PX * TILE_PX);
 
-export function packRuns(tile: Int32Array, tilePx: number): PixelRuns {
+/** Only the part of the tile under `rect` is looked at. */
+export function packRuns(tile: Int32Array, rect: PixelRect): PixelRuns {
+  const [left, top] = [rect.x % TILE_PX, rect.y % TILE_PX];
+  const right = left + rect.width;
   let length = 0;
-  for (let y = 0; y < tilePx; y++) {
-    const row = y * tilePx;
-    for (let x = 0; x < tilePx; x++) {
+  for (let y = top; y < top + rect.height; y++) {
+    const row = y * TILE_PX;
+    for (let x = left; x < right; x++) {
       if (tile[row + x] === 0) continue;
       const header = length++;
       const start = x;
-      for (; x < tilePx && tile[row + x] !== 0; x++) packing[length++] = tile[row + x]!;
+      for (; x < right && tile[row + x] !== 0; x++) packing[length++] = tile[row + x]!;
       packing[header] = (y << 16) | (start << 8) | (x - start);
     }
   }

@@ -1,11 +1,10 @@
 import { area, intersection, union } from '@overmark/core/geometry/rects';
 import type { DisplaySize, PixelRect } from '@overmark/core/geometry/spaces';
-import { MAX_TILE_PX } from './pixel-runs';
 
 /** Sending a rectangle to the screen costs about as much as this many more pixels in another. */
 const RECT_COST_PX = 3000;
 /** No rectangle is so large that ink would wait noticeably behind it. */
-export const MAX_RECT_PX = 128 * 1024;
+const MAX_RECT_PX = 128 * 1024;
 
 /** Square tiles over a picture, numbered row by row. */
 export class Grid {
@@ -18,11 +17,6 @@ export class Grid {
   ) {
     this.bounds = { x: 0, y: 0, width: Math.ceil(size.widthPx), height: Math.ceil(size.heightPx) };
     this.columns = Math.ceil(size.widthPx / tilePx);
-  }
-
-  /** A mark crosses about as many tiles on a dense display as on a coarse one. */
-  static over(size: DisplaySize): Grid {
-    return new Grid(size, Math.min(size.widthPx, size.heightPx) > 1500 ? MAX_TILE_PX : MAX_TILE_PX / 2);
   }
 
   indexAt({ x, y }: PixelRect): number {

@@ -11,7 +11,6 @@ const FINE = 65_536;
 /** Fills the target with the source seen through the lens, smoothly. The source's alpha is ignored. */
 export function stretch(source: Surface, lens: Lens, target: Surface): void {
   const { width, height, pixels } = target;
-  const from = source.pixels;
   const rows = rowScratch.for({ x: 0, y: 0, width, height: 3 }).pixels;
   const columns = rows.subarray(0, width);
   let upper = rows.subarray(width, 2 * width);
@@ -20,14 +19,8 @@ export function stretch(source: Surface, lens: Lens, target: Surface): void {
     Math.round(clamp((at + 0.5) / lens.factor - 0.5, 0, size - 1) * OPAQUE);
   for (let x = 0; x < width; x++) columns[x] = place(target.x + lens.left + x, source.width);
 
-  const widen = (row: number, into: Int32Array): void => {
-    const start = Math.min(row, source.height - 1) * source.width;
-    for (let x = 0; x < width; x++) {
-      const at = start + (columns[x]! >> 8);
-      const share = columns[x]! & 0xff;
-      into[x] = (share === 0 ? from[at]! : mixPixels(from[at]!, from[at + 1]!, share)) | BLACK;
-    }
-  };
+  const widen = (row: number, into: Int32Array): void =>
+    widenRow(source.pixels.subarray(Math.min(row, source.height - 1) * source.width), columns, into);
   let upperRow = NaN;
   for (let y = 0; y < height; y++) {
     const position = place(target.y + lens.top + y, source.height);
@@ -38,13 +31,25 @@ export function stretch(source: Surface, lens: Lens, target: Surface): void {
       widen(row + 1, lower);
       upperRow = row;
     }
-    mixRows(upper, lower, position & 0xff, pixels, y * width);
+    mixRows(upper, lower, position & 0xff, pixels.subarray(y * width));
   }
 }
 
-function mixRows(upper: Int32Array, lower: Int32Array, share: number, into: Int32Array, start: number): void {
-  if (share === 0) return into.set(upper, start);
-  for (let x = 0; x < upper.length; x++) into[start + x] = mixPixels(upper[x]!, lower[x]!, share);
+// Most of a screen is flat colour, which needs no mixing.
+function widenRow(row: Int32Array, columns: Int32Array, into: Int32Array): void {
+  const alpha = BLACK | 0;
+  for (let x = 0, width = into.length; x < width; x++) {
+    const column = columns[x]!;
+    const left = row[column >> 8]!;
+    const right = row[(column + 255) >> 8]!;
+    into[x] = (left === right ? left : mixPixels(left, right, column & 0xff)) | alpha;
+  }
+}
+
+function mixRows(upper: Int32Array, lower: Int32Array, share: number, into: Int32Array): void {
+  into.set(upper);
+  for (let x = 0, width = upper.length; x < width; x++)
+    if (upper[x] !== lower[x]) into[x] = mixPixels(upper[x]!, lower[x]!, share);
 }
 
 /** Lays the source, seen through the lens, over the target with no smoothing. It must cover the target. */
@@ -128,9 +133,10 @@ function sampleLine(
   into: Int32Array,
 ): void {
   const { pixels, width } = picture;
-  for (let x = 0, atU = u | 0, atV = v | 0; x < into.length; x++) {
-    into[x] = sample(pixels, width, atU, atV);
-    atU = (atU + stepU) | 0;
-    atV = (atV + stepV) | 0;
+  const [byU, byV] = [stepU | 0, stepV | 0];
+  for (let x = 0, end = into.length, atU = u | 0, atV = v | 0; x < end; x++) {
+    into[x] = sample(pixels, width | 0, atU, atV);
+    atU = (atU + byU) | 0;
+    atV = (atV + byV) | 0;
   }
 }

@@ -2,6 +2,7 @@ import type { Mark, Stroke } from '@overmark/core/board/items';
 import { chunkCount, finalChunkCount, growthBounds } from '@overmark/core/geometry/ink-paths';
 import type { DisplaySize, PixelRect } from '@overmark/core/geometry/spaces';
 import { chunkPiece, textPiece } from './pieces';
+import { TILE_PX } from './pixel-runs';
 import { Grid } from './region';
 import type { Surface } from './surface';
 import { Tile, type Piece } from './tile';
@@ -20,7 +21,7 @@ export class Sheet {
     private readonly size: DisplaySize,
     private readonly opacityOf: OpacityOf,
   ) {
-    this.grid = Grid.over(size);
+    this.grid = new Grid(size, TILE_PX);
   }
 
   has(id: string): boolean {
@@ -95,12 +96,11 @@ export class Sheet {
   }
 
   private attach(piece: Piece): void {
-    const { tilePx } = this.grid;
     for (const part of piece.parts) {
       const index = this.grid.indexAt(part);
       let tile = this.tiles.get(index);
       if (!tile) {
-        tile = new Tile(part.x - (part.x % tilePx), part.y - (part.y % tilePx), tilePx);
+        tile = new Tile(part.x - (part.x % TILE_PX), part.y - (part.y % TILE_PX));
         this.tiles.set(index, tile);
       }
       tile.add(piece);

@@ -59,7 +59,7 @@ export class Stagehand {
   }
 
   get isWaiting(): boolean {
-    return this.pictures.isDecoding || this.shownStage !== this.stage;
+    return this.pictures.isDecoding || this.blurring || this.shownStage !== this.stage;
   }
 
   setStage(stage: Stage): void {

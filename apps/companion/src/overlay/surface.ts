@@ -10,7 +10,6 @@ export interface Surface extends PixelRect {
 /** A share is a whole number up to this, so that two channels can be scaled in one multiplication. */
 export const OPAQUE = 256;
 export const BLACK = 255 << 24;
-const RED_BLUE = 0xff00ff;
 
 export function wordsOf(bytes: Uint8Array): Int32Array {
   return new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4);
@@ -41,19 +40,21 @@ export class Scratch {
   }
 }
 
+// These run for every pixel. Their masks are literals because the bundler makes constants into variables.
 export function scalePixel(pixel: number, share: number): number {
-  const redBlue = (Math.imul(pixel & RED_BLUE, share) >>> 8) & RED_BLUE;
-  return redBlue | (Math.imul((pixel >>> 8) & RED_BLUE, share) & ~RED_BLUE);
+  const redBlue = (Math.imul(pixel & 0xff00ff, share) >> 8) & 0xff00ff;
+  return redBlue | (Math.imul((pixel >> 8) & 0xff00ff, share) & ~0xff00ff);
 }
 
 export function mixPixels(from: number, to: number, share: number): number {
-  const rest = OPAQUE - share;
-  const redBlue = (Math.imul(from & RED_BLUE, rest) + Math.imul(to & RED_BLUE, share)) | 0;
-  const greenAlpha = (Math.imul((from >>> 8) & RED_BLUE, rest) + Math.imul((to >>> 8) & RED_BLUE, share)) | 0;
-  return ((redBlue >>> 8) & RED_BLUE) | (greenAlpha & ~RED_BLUE);
+  const redBlue = from & 0xff00ff;
+  const greenAlpha = (from >> 8) & 0xff00ff;
+  const low = ((redBlue << 8) + Math.imul((to & 0xff00ff) - redBlue, share)) >> 8;
+  const high = (greenAlpha << 8) + Math.imul(((to >> 8) & 0xff00ff) - greenAlpha, share);
+  return (low & 0xff00ff) | (high & ~0xff00ff);
 }
 
 export function over(top: number, bottom: number): number {
   const alpha = top >>> 24;
-  return alpha === 255 ? top : (top + scalePixel(bottom, OPAQUE - alpha)) | 0;
+  return alpha === 255 ? top : (top + scalePixel(bottom, 256 - alpha)) | 0;
 }

@@ -1,8 +1,8 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { byDepth, type Mark } from '@overmark/core/board/items';
 import type { PixelRect } from '@overmark/core/geometry/spaces';
-import { blendRuns, packRuns, type PixelRuns } from './pixel-runs';
-import { OPAQUE, wordsOf, type Surface } from './surface';
+import { blendRuns, packRuns, TILE_PX, type PixelRuns } from './pixel-runs';
+import { OPAQUE, Scratch, wordsOf, type Surface } from './surface';
 
 /** The unit of painting, which never changes: a chunk of a stroke, or a text. */
 export interface Piece {
@@ -21,19 +21,11 @@ interface Layer {
   runs: PixelRuns;
 }
 
-const contexts = new Map<number, { context: SKRSContext2D; pixels: Int32Array }>();
-
 // Skia's binding copies a whole canvas for each read, and frees a canvas only when it is collected.
 // So it draws into one small canvas for ever, and the pixels are kept and blended here.
-function workspace(tilePx: number): { context: SKRSContext2D; pixels: Int32Array } {
-  let found = contexts.get(tilePx);
-  if (!found) {
-    found = { context: createCanvas(tilePx, tilePx).getContext('2d'), pixels: new Int32Array(tilePx ** 2) };
-    found.context.lineCap = found.context.lineJoin = 'round';
-    contexts.set(tilePx, found);
-  }
-  return found;
-}
+const context = createCanvas(TILE_PX, TILE_PX).getContext('2d');
+context.lineCap = context.lineJoin = 'round';
+const flattening = new Scratch();
 
 /**
  * The pieces that touch one square of the picture, flattened into as few layers as they allow. A new piece
@@ -43,12 +35,11 @@ export class Tile {
   private readonly pieces: Piece[] = [];
   private layers: Layer[] = [];
   private stale = false;
+  private readonly rect: PixelRect;
 
-  constructor(
-    private readonly left: number,
-    private readonly top: number,
-    private readonly tilePx: number,
-  ) {}
+  constructor(x: number, y: number) {
+    this.rect = { x, y, width: TILE_PX, height: TILE_PX };
+  }
 
   get isEmpty(): boolean {
     return this.pieces.length === 0;
@@ -97,7 +88,7 @@ export class Tile {
     this.flatten();
     for (const { first, runs } of this.layers) {
       const share = first.group ? Math.round(opacityOf(first.item) * OPAQUE) : OPAQUE;
-      blendRuns(runs, this.left, this.top, target, share);
+      blendRuns(runs, this.rect.x, this.rect.y, target, share);
     }
   }
 
@@ -116,21 +107,21 @@ export class Tile {
   }
 
   private grow(layer: Layer, piece: Piece): void {
-    const { left, top, tilePx } = this;
-    const { pixels } = workspace(tilePx);
-    const surface = { x: left, y: top, width: tilePx, height: tilePx, pixels: pixels.fill(0) };
-    for (const runs of [layer.runs, this.rasterise(piece)]) blendRuns(runs, left, top, surface, OPAQUE);
-    layer.runs = packRuns(pixels, tilePx);
+    const { rect } = this;
+    const surface = flattening.for(rect);
+    for (const runs of [layer.runs, this.rasterise(piece)]) blendRuns(runs, rect.x, rect.y, surface, OPAQUE);
+    layer.runs = packRuns(surface.pixels, rect);
     layer.count++;
   }
 
   private rasterise(piece: Piece): PixelRuns {
-    const { context } = workspace(this.tilePx);
+    const { rect } = this;
     // Clearing the whole canvas also drops the binding's record of earlier drawing.
     context.resetTransform();
-    context.clearRect(0, 0, this.tilePx, this.tilePx);
-    context.translate(-this.left, -this.top);
-    piece.draw(context, { x: this.left, y: this.top, width: this.tilePx, height: this.tilePx });
-    return packRuns(wordsOf(context.canvas.data()), this.tilePx);
+    context.clearRect(0, 0, TILE_PX, TILE_PX);
+    context.translate(-rect.x, -rect.y);
+    piece.draw(context, rect);
+    const part = piece.parts.find(({ x, y }) => x - (x % TILE_PX) === rect.x && y - (y % TILE_PX) === rect.y);
+    return packRuns(wordsOf(context.canvas.data()), part!);
   }
 }
