@@ -199,7 +199,14 @@ describe('the live picture', () => {
   );
 });
 
-test.each([PORTRAIT, LANDSCAPE, TABLET, { width: 820, height: 1180 }, { width: 667, height: 375 }])(
+test.each([
+  PORTRAIT,
+  LANDSCAPE,
+  TABLET,
+  { width: 820, height: 1180 },
+  { width: 360, height: 640 },
+  { width: 667, height: 375 },
+])(
   'at $width × $height every control is whole, 44 points each way and clear of the picture, which no tool moves',
   async (size) => {
     await room.turnTo(size);

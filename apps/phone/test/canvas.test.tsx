@@ -101,6 +101,21 @@ describe('practice', () => {
     expect(button('Undo')).toBeDisabled();
   });
 
+  test('a fading mark lies between the marks before and after it, and leaves them as they were', async () => {
+    await openPractice();
+    for (const [index, toggle] of [false, true, true].entries()) {
+      if (toggle) await tap('Fade');
+      await drag([
+        [100 * (index + 1), 100],
+        [400, 225],
+      ]);
+    }
+    const starts = () => inkPaths().map(({ props }) => Math.round(parseFloat(props.d.slice(1)) / 3));
+    expect(starts()).toEqual([100, 200, 300]);
+    await wait(3000);
+    expect(starts()).toEqual([100, 300]);
+  });
+
   test('text is limited to 200 whole characters, and keeps what was typed when its sheet closes', async () => {
     const family = '👩‍👩‍👧‍👦';
     await openPractice();

@@ -2,6 +2,9 @@ import { isMark, type Item, type Mark, type PlacedImage, type Stroke } from '@ov
 import type { Scene } from '@overmark/core/board/scene';
 import { useMemo, useSyncExternalStore } from 'react';
 
+/** A snapshot arrives one mark at a time, and a render for each would take minutes. */
+const ARRIVALS_EVERY_MS = 200;
+
 /**
  * Reads the scene again after it changes, but only once for each render: a Clear removes thousands of
  * marks one by one.
@@ -19,17 +22,32 @@ function watchScene<Value>(
   return {
     snapshot: () => current,
     subscribe(onChange) {
-      const changed = (item: Item | undefined): void => {
-        if (!item || !concerns(item)) return;
+      let pause: ReturnType<typeof setTimeout> | undefined;
+      const announce = (): void => {
         current = lazily();
         onChange();
+      };
+      const changed = (item: Item | undefined): void => {
+        if (item && concerns(item)) announce();
+      };
+      const put = (item: Item, previous: Item | undefined): void => {
+        if (!concerns(item)) return;
+        if (previous || item === scene.openStroke) return announce();
+        if (pause !== undefined) return;
+        announce();
+        pause = setTimeout(() => {
+          pause = undefined;
+          announce();
+        }, ARRIVALS_EVERY_MS);
       };
       const pictured = (id: string): void => changed(scene.get(id));
       // Anything may have happened between the first render and now.
       current = lazily();
-      scene.on('put', changed).on('removed', changed).on('ended', changed).on('picture', pictured);
-      return () =>
-        scene.off('put', changed).off('removed', changed).off('ended', changed).off('picture', pictured);
+      scene.on('put', put).on('removed', changed).on('ended', changed).on('picture', pictured);
+      return () => {
+        clearTimeout(pause);
+        scene.off('put', put).off('removed', changed).off('ended', changed).off('picture', pictured);
+      };
     },
   };
 }
@@ -60,3 +78,10 @@ export function useImages(scene: Scene, displayId: string): { image: PlacedImage
   }, [scene, displayId]);
   return useSyncExternalStore(subscribe, snapshot)();
 }
+
+/** As it is at each render. It causes no render of its own. */
+export function useMarkCount(scene: Scene, displayId: string): number {
+  return useSyncExternalStore(never, () => scene.markCount(displayId));
+}
+
+const never = () => (): void => undefined;

@@ -1,17 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 
-/** Follows a value that may change on every frame, but takes it up no more than once in `everyMs`. */
-export function useSettled<Value>(value: Value, everyMs: number): Value {
+/** Follows a value that may change on every frame: once it has rested for `quietMs`, or else every `mostMs`. */
+export function useSettled<Value>(value: Value, quietMs: number, mostMs: number): Value {
   const [settled, setSettled] = useState(value);
-  const dueAt = useRef<number | null>(null);
+  const unsettledSince = useRef<number | null>(null);
   useEffect(() => {
     if (value === settled) return;
-    dueAt.current ??= performance.now() + everyMs;
-    const timer = setTimeout(() => {
-      dueAt.current = null;
+    unsettledSince.current ??= performance.now();
+    const settle = (): void => {
+      unsettledSince.current = null;
       setSettled(value);
-    }, dueAt.current - performance.now());
+    };
+    const timer = setTimeout(settle, Math.min(quietMs, unsettledSince.current + mostMs - performance.now()));
     return () => clearTimeout(timer);
-  }, [value, settled, everyMs]);
+  }, [value, settled, quietMs, mostMs]);
   return settled;
 }

@@ -1,3 +1,4 @@
+import { clamp } from '@overmark/core/geometry/spaces';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,7 +11,7 @@ import { useMarkFonts } from '@/theme/mark-font';
 import { space, TAP_TARGET } from '@/theme/tokens';
 import { usePalette } from '@/theme/use-theme';
 
-import { ActionRail, ToolDock, ToolRail } from './controls/toolbars';
+import { ActionRail, DOCK_WIDTH, ToolDock, ToolRail } from './controls/toolbars';
 import { ToolHint } from './note';
 import { FadeSheet } from './sheets/fade-sheet';
 import { InkSheet } from './sheets/ink-sheet';
@@ -42,12 +43,13 @@ export function CanvasLayout(props: CanvasLayoutProps): ReactElement {
   useMarkFonts();
 
   const landscape = width > height;
-  const edge = height < 500 || width < 375 ? space.xs : space.sm;
+  const edge = height < 500 ? space.xs : space.sm;
+  const side = clamp(Math.floor((width - DOCK_WIDTH) / 2), 0, edge);
   const margins = {
     paddingTop: Math.max(insets.top, edge),
     paddingBottom: Math.max(insets.bottom, edge),
-    paddingLeft: Math.max(insets.left, edge),
-    paddingRight: Math.max(insets.right, edge),
+    paddingLeft: Math.max(insets.left, side),
+    paddingRight: Math.max(insets.right, side),
   };
   const railHeight = height - margins.paddingTop - margins.paddingBottom - TAP_TARGET - edge;
   return (

@@ -2,6 +2,7 @@ import type { InkChunk } from '@overmark/core/geometry/ink-paths';
 import { union } from '@overmark/core/geometry/rects';
 import type { PixelRect } from '@overmark/core/geometry/spaces';
 import { memo, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { layerBox, type Projection } from './projection';
@@ -29,6 +30,9 @@ export const InkPaths = memo(function InkPaths(props: { ink: InkChunk; color: st
   ));
 });
 
+/** A browser keeps a bitmap for a layer only when asked to. */
+const OWN_BITMAP = Platform.OS === 'web' ? { willChange: 'transform' } : {};
+
 interface InkSvgProps {
   bounds: PixelRect;
   projection: Projection;
@@ -50,7 +54,7 @@ export function InkSvg({ bounds, projection, children }: InkSvgProps): ReactElem
       height={box.height}
       viewBox={viewBox}
       preserveAspectRatio="none"
-      style={{ position: 'absolute', left: box.x, top: box.y }}
+      style={{ position: 'absolute', left: box.x, top: box.y, ...OWN_BITMAP }}
     >
       {children}
     </Svg>

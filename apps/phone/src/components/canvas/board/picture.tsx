@@ -2,7 +2,9 @@ import { screenBox, type Viewport } from '@overmark/core/geometry/viewport';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useEasel } from '@/hooks/use-easel';
 import { useLiveView } from '@/hooks/use-live-view';
+import { useMarkCount } from '@/hooks/use-scene-items';
 import { useSettled } from '@/hooks/use-settled';
 import type { DrawnDisplay } from '@/stores/easel/easel';
 import { usePalette } from '@/theme/use-theme';
@@ -13,8 +15,10 @@ import { PlacedImages } from './placed-images';
 import { projectionOf } from './projection';
 import { StageVeil } from './stage-veil';
 
-/** Between these moments a pinch only moves and scales the ink as it was last painted. */
-const REPAINT_EVERY_MS = 150;
+/** A pinch moves and scales the ink as it was last painted. It is painted afresh once the fingers rest. */
+const REST_MS = 100;
+/** And now and then while they move, so that ink comes into view: less often, the more there is to paint. */
+const repaintEveryMs = (marks: number): number => 150 + marks;
 
 const posed = (x: number, y: number, scale: number): ViewStyle => ({
   transform: [{ translateX: x }, { translateY: y }, { scale }],
@@ -31,8 +35,9 @@ interface PictureProps {
 /** One display, from back to front: live view, images, the spotlight and marks. */
 export function Picture({ viewport, display, ground, children }: PictureProps): ReactElement {
   const box = screenBox(viewport);
+  const marks = useMarkCount(useEasel().board.scene, display.id);
   const now = useMemo(() => projectionOf(viewport), [viewport]);
-  const settled = useSettled(now, REPAINT_EVERY_MS);
+  const settled = useSettled(now, REST_MS, repaintEveryMs(marks));
   const painted = settled.glass === now.glass && settled.display === now.display ? settled : now;
   useLiveView(painted.scale * display.widthPx, display.widthPx);
 

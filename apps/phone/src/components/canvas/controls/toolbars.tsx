@@ -15,7 +15,10 @@ interface ToolbarProps {
 }
 
 const RIM = 3;
-const lengthOf = (buttons: number): number => buttons * TAP_TARGET + 2 * RIM;
+const lengthOf = (buttons: number, gap = 0): number => buttons * (TAP_TARGET + gap) - gap + 2 * RIM;
+
+/** What the dock's longer row needs. On a narrower phone it wraps. */
+export const DOCK_WIDTH = lengthOf(8);
 
 /** Portrait: every control below the picture, in two rows on a phone and one on a tablet. */
 export function ToolDock({ room, stageTools }: ToolbarProps): ReactElement {
@@ -39,7 +42,7 @@ export function ToolDock({ room, stageTools }: ToolbarProps): ReactElement {
 
 /** Landscape, on the left: two columns on a phone and one on a tablet. */
 export function ToolRail({ room, stageTools }: ToolbarProps): ReactElement {
-  const columns = room >= lengthOf(stageTools ? 10 : 7) ? 1 : 2;
+  const columns = room >= lengthOf(stageTools ? 10 : 7, space.xs) ? 1 : 2;
   return (
     <GlassPanel role="toolbar" style={[styles.panel, styles.rail, styles.grid, { width: lengthOf(columns) }]}>
       <MarkTools />
@@ -64,7 +67,7 @@ const styles = StyleSheet.create({
   panel: { alignSelf: 'center', padding: RIM, ...corners.sheet, borderRadius: TAP_TARGET / 2 + RIM },
   dock: { width: '100%', maxWidth: 440, gap: space.xs },
   longDock: { flexDirection: 'row', gap: space.md },
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   gap: { flexGrow: 1 },
   rail: { rowGap: space.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -30,7 +30,7 @@ export function FadeSheet(): ReactElement {
         />
         <SwitchRow
           title="Keep handwriting together"
-          detail="Strokes that follow each other closely wait for the last one, then leave as one."
+          detail="Quick strokes wait for the last one, then leave as one."
           value={keepHandwritingTogether}
           onChange={(on) => setPreferences({ keepHandwritingTogether: on })}
         />
