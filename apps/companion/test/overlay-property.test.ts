@@ -94,7 +94,8 @@ test.each(Array.from({ length: RUNS }, (_, seed) => seed))(
     scene.end();
     // Marks in mid-exit are painted on a timer, so those that are left are held.
     scene.setTimeLeft(scene.fadingIds(), null);
-    clock.advance(50);
+    await settled();
+    clock.advance(200);
     await settled();
 
     const scratch = new PaintedDesktop(DISPLAYS, permissions);

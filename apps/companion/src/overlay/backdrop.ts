@@ -6,7 +6,7 @@ import { intersection, wholeDisplay } from '@overmark/core/geometry/rects';
 import { clamp, type DisplaySize, type PixelRect } from '@overmark/core/geometry/spaces';
 import { DIM_OPACITY, spotlightBox } from '@overmark/core/geometry/stage-geometry';
 import { NO_LENS, onScreen, type Lens } from './lens';
-import { placePicture, stretch } from './resample';
+import { placePicture, stretch, stretchQuickly } from './resample';
 import { mixPixels, OPAQUE, over, Scratch, type Surface } from './surface';
 
 export interface ShownImage {
@@ -31,6 +31,8 @@ interface Light {
 /** Everything beneath the marks, fixed for one frame: the magnified screen, images, then the spotlight. */
 export interface Backdrop {
   readonly lens: Lens;
+  /** A zoom on the move is not smoothed, which nobody can see until it rests. */
+  readonly moving?: boolean;
   readonly screen: Surface | null;
   readonly images: readonly ShownImage[];
   readonly light: Light | null;
@@ -51,7 +53,8 @@ export function lightOf(spotlight: Spotlight, veil: Light['veil'], display: Disp
 export function backdropChanges(before: Backdrop, after: Backdrop, display: DisplaySize): PixelRect[] {
   const veilChanged = before.light?.veil !== after.light?.veil;
   if (veilChanged || !isDeepStrictEqual(before.lens, after.lens)) return [wholeDisplay(display)];
-  if (before.screen !== after.screen && showsScreen(after)) return [wholeDisplay(display)];
+  const screenChanged = before.screen !== after.screen || before.moving !== after.moving;
+  if (screenChanged && showsScreen(after)) return [wholeDisplay(display)];
   const missingFrom = (others: Backdrop, { images }: Backdrop): ShownImage[] =>
     images.filter((a) => !others.images.some((b) => a.image === b.image && a.picture === b.picture));
   const rects = [...missingFrom(before, after), ...missingFrom(after, before)].map(({ placement }) =>
@@ -81,11 +84,11 @@ export function paintBackdrop(backdrop: Backdrop, target: Surface): void {
 
 /** False if it left the target untouched. */
 export function paintContent(
-  { screen, lens, images }: Omit<Backdrop, 'light'>,
+  { screen, lens, images, moving }: Omit<Backdrop, 'light'>,
   target: Surface,
   withScreen: boolean,
 ): boolean {
-  if (withScreen && screen) stretch(screen, lens, target);
+  if (withScreen && screen) (moving ? stretchQuickly : stretch)(screen, lens, target);
   const touching = images.filter(({ placement }) => intersection(onScreen(placement.bounds, lens), target));
   for (const { picture, placement } of touching) placePicture(picture, placement, lens, target);
   return (withScreen && screen !== null) || touching.length > 0;

@@ -54,6 +54,8 @@ export function textPiece(mark: TextMark, size: DisplaySize, grid: Grid): Piece 
       context.font = interFont(fontSizePx, mark.textStyle.bold);
       context.direction = direction;
       context.textAlign = 'left';
+      // By default the binding shapes word by word, which splits some joined emoji.
+      context.textRendering = 'geometricPrecision';
       for (const { text, x, y, width } of lines) {
         if (y + fontSizePx < tile.y || y - 2 * fontSizePx > tile.y + tile.height) continue;
         const measured = context.measureText(text).width;

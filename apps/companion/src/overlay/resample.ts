@@ -52,6 +52,21 @@ function mixRows(upper: Int32Array, lower: Int32Array, share: number, into: Int3
     if (upper[x] !== lower[x]) into[x] = mixPixels(upper[x]!, lower[x]!, share);
 }
 
+/** Like `stretch`, but several times quicker, with no smoothing. */
+export function stretchQuickly(source: Surface, lens: Lens, target: Surface): void {
+  const { width, height, pixels } = target;
+  const nearest = (at: number, size: number): number =>
+    Math.min(size - 1, Math.floor((at + 0.5) / lens.factor));
+  const columns = rowScratch.for({ x: 0, y: 0, width, height: 1 }).pixels;
+  for (let x = 0; x < width; x++) columns[x] = nearest(target.x + lens.left + x, source.width) << 8;
+  for (let y = 0, lastRow = -1; y < height; y++) {
+    const [row, to] = [nearest(target.y + lens.top + y, source.height), y * width];
+    if (row === lastRow) pixels.copyWithin(to, to - width, to);
+    else widenRow(source.pixels.subarray(row * source.width), columns, pixels.subarray(to, to + width));
+    lastRow = row;
+  }
+}
+
 /** Lays the source, seen through the lens, over the target with no smoothing. It must cover the target. */
 export function stretchRoughly(source: Surface, lens: Lens, target: Surface): void {
   const { width, height, pixels } = target;

@@ -1,10 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import { byDepth, type PlacedImage } from '@overmark/core/board/items';
 import type { Scene } from '@overmark/core/board/scene';
 import { EMPTY_STAGE, needsCapture, type Stage } from '@overmark/core/board/stage';
 import { imagePlacement } from '@overmark/core/geometry/image-placement';
 import type { PixelRect } from '@overmark/core/geometry/spaces';
 import { canCapture, type Display } from '@overmark/core/protocol/computer-state';
-import type { Clock } from '@overmark/core/time/clock';
+import { Alarm, type Clock } from '@overmark/core/time/clock';
 import type { Bitmap, Desktop } from '../desktop/desktop';
 import {
   backdropChanges,
@@ -20,6 +21,8 @@ import { lensOf, onScreen } from './lens';
 import { Pictures } from './pictures';
 import { ScreenCopy } from './screen-copy';
 import { surfaceOf, type Surface } from './surface';
+
+const ZOOM_REST_MS = 100;
 
 export interface Surroundings {
   readonly desktop: Desktop;
@@ -44,11 +47,18 @@ export class Stagehand {
   private blurIsStale = true;
   private blurring = false;
   private changed = false;
+  private moving = false;
+  private readonly rest: Alarm;
 
   constructor(
     private readonly display: Display,
     private readonly around: Surroundings,
-  ) {}
+  ) {
+    this.rest = new Alarm(around.clock, () => {
+      this.moving = false;
+      this.touch();
+    });
+  }
 
   get still(): Bitmap | null {
     return this.copy?.isStill ? this.copy.bitmap : null;
@@ -104,13 +114,20 @@ export class Stagehand {
     const veil = (spotlight?.mode === 'blur' && this.blurred) || dim;
     const light = spotlight && lightOf(spotlight, veil, display);
     const before = this.backdrop;
-    const after: Backdrop = { lens: lensOf(screen && zoom, display), screen, images, light };
+    const lens = lensOf(screen && zoom, display);
+    if (before.lens.factor > 1 && lens.factor > 1 && !isDeepStrictEqual(lens, before.lens)) {
+      this.moving = true;
+      this.rest.set(ZOOM_REST_MS);
+    }
+    const after: Backdrop = { lens, moving: this.moving, screen, images, light };
     this.backdrop = after;
     const inScreen = this.screenChanges.splice(0).map((rect) => onScreen(rect, after.lens));
     return [...backdropChanges(before, after, display), ...(showsScreen(after) ? inScreen : [])];
   }
 
   close(): void {
+    this.rest.cancel();
+    this.moving = false;
     this.copy?.close();
     this.copy = this.screen = this.blurred = null;
   }
