@@ -57,6 +57,7 @@ export async function startCompanion({ options, say, lost, atExit }: Surrounding
   const host = new Host({
     clock: systemClock,
     crypto: nodeCrypto,
+    afterPainting: (action) => queueMicrotask(action),
     name,
     identity,
     devices,

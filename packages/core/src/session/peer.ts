@@ -24,6 +24,8 @@ const decoder = new TextDecoder();
 export interface Platform {
   readonly clock: Clock;
   readonly crypto: Crypto;
+  /** Puts acknowledgements off until the ink that they confirm is painted; never past this turn of the event loop. */
+  readonly afterPainting?: (action: () => void) => void;
 }
 
 /** Why a link ended: someone's farewell, or else it closed, fell silent or spoke another version. */
@@ -89,13 +91,16 @@ export class Peer<In extends { type: string }, Out extends { type: string }> {
   private readonly flow: FlowControl;
   private readonly heartbeat: Heartbeat;
   private listener: PeerListener<In> | null = null;
+  private readonly afterPainting: (action: () => void) => void;
   private hasEnded = false;
+  private owesAck = false;
 
   constructor(
     readonly link: Link,
-    { clock, crypto }: Platform,
+    { clock, crypto, afterPainting = (action) => action() }: Platform,
     private readonly role: Role<In, Out>,
   ) {
+    this.afterPainting = afterPainting;
     this.channel = new SecureChannel(link, crypto, role.identity);
     this.flow = new FlowControl(clock, link.transport, role.largestBulkWindow);
     this.heartbeat = new Heartbeat(
@@ -226,7 +231,12 @@ export class Peer<In extends { type: string }, Out extends { type: string }> {
   }
 
   private acknowledge(): void {
-    this.write({ type: 'ack', count: this.channel.receivedCount });
+    if (this.owesAck) return;
+    this.owesAck = true;
+    this.afterPainting(() => {
+      this.owesAck = false;
+      this.write({ type: 'ack', count: this.channel.receivedCount });
+    });
   }
 
   private write(message: Out | LinkMessage): number {
