@@ -1,5 +1,6 @@
 // A real reveal.js deck in a real Chromium window, with the built extension, stepped from the web build.
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -13,6 +14,7 @@ import { CHROMIUM_FLAGS, findChromium } from './support/browser';
 import { connectClient, type Client } from './support/client';
 import { startCompanion, type Companion } from './support/companion';
 import { openScreen, type Screen } from './support/screen';
+import { until } from './support/until';
 
 const reveal = (file: string) => readFile(join(ROOT, 'node_modules/reveal.js/dist', file), 'utf8');
 const PAGES: Record<string, string> = {
@@ -41,6 +43,8 @@ beforeAll(async () => {
     response.end(PAGES[url]);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
+  // The folder is filled just after start-up, and Chromium stops at a dialog if it finds it empty.
+  await until('the extension', () => existsSync(join(companion.dataDir, 'extension', 'companion.json')));
   presenting = await chromium.launchPersistentContext('', {
     executablePath: findChromium(),
     headless: false,
